@@ -1,0 +1,47 @@
+// A zone behind UTC exposes code that derives a calendar day from a UTC timestamp.
+process.env.TZ = 'America/New_York';
+
+const PACKAGES_TO_TRANSFORM = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@shopify/flash-list',
+  'reanimated-color-picker',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+];
+
+const sharedOptions = { roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'], clearMocks: true };
+
+function createNativeProject(platform, testMatch) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupNativeTests.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts', '!**/services/native/**'],
+    },
+    createNativeProject('ios', ['**/*.test.tsx', '**/services/native/*.test.ts', '!**/*.android.test.tsx']),
+    createNativeProject('android', [
+      '**/tests/acceptance*.test.tsx',
+      '**/services/native/*.test.ts?(x)',
+      '**/*.android.test.tsx',
+    ]),
+  ],
+};

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Never throws, and never sends user content. */
+  reportError: (error: unknown) => void;
+}
