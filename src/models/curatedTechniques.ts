@@ -1,0 +1,23 @@
+/** The first migration inserts these. Pours and backups reference the ids, so an id never changes. */
+export const CURATED_TECHNIQUES = [
+  { id: 'dirty-pour', name: 'Dirty pour' },
+  { id: 'flip-cup', name: 'Flip cup' },
+  { id: 'straight-pour', name: 'Straight pour' },
+  { id: 'ring-pour', name: 'Ring pour' },
+  { id: 'dutch-pour', name: 'Dutch pour' },
+  { id: 'bloom', name: 'Bloom' },
+  { id: 'swipe', name: 'Swipe' },
+  { id: 'puddle-pour', name: 'Puddle pour' },
+  { id: 'open-cup', name: 'Open cup' },
+  { id: 'split-cup', name: 'Split cup' },
+  { id: 'kiss-pour', name: 'Kiss pour' },
+  { id: 'ribbon-pour', name: 'Ribbon pour' },
+  { id: 'strainer-pour', name: 'Strainer pour' },
+  { id: 'bottle-bottom-pour', name: 'Bottle bottom pour' },
+  { id: 'funnel-pour', name: 'Funnel pour' },
+  { id: 'string-pull', name: 'String pull' },
+  { id: 'spin-pour', name: 'Spin pour' },
+  { id: 'balloon-dip', name: 'Balloon dip' },
+  { id: 'cloud-pour', name: 'Cloud pour' },
+  { id: 'pearl-pour', name: 'Pearl pour' },
+] as const;
