@@ -153,8 +153,8 @@ export function buildLogbook({
   const usedPaints = pours.flatMap(pour => getPaintLines(pour.recipe.lines).map(line => line.paint));
   return {
     techniques: deduplicateById([...createCuratedTechniques([]), ...techniques]),
-    paints: deduplicateById([...usedPaints, ...paints]),
-    tags: deduplicateById([...pours.flatMap(pour => pour.tags), ...tags]),
+    paints: deduplicateById([...paints, ...usedPaints]),
+    tags: deduplicateById([...tags, ...pours.flatMap(pour => pour.tags)]),
     pours,
   };
 }
