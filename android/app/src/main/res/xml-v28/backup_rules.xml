@@ -1,0 +1,5 @@
+<!-- Android 9 to 11: the equivalent of data_extraction_rules.xml. -->
+<full-backup-content>
+  <include domain="database" path="." />
+  <include domain="file" path="." requireFlags="deviceToDeviceTransfer" />
+</full-backup-content>
