@@ -52,13 +52,17 @@ async function readPage(
   const operator = sortKey.direction === 'ASC' ? sql`>` : sql`<`;
   const isAfterCursor = cursor ? sql`(${sortColumns}) ${operator} (${joinSql(cursor)})` : sql`TRUE`;
   // The row after the page indicates that another page exists.
+  const pageRowIds = sql`
+    SELECT row_id FROM pour
+     WHERE ${isAfterCursor} AND ${condition}
+     ORDER BY ${buildOrderTerms(sortKey)}
+     LIMIT ${POUR_PAGE_SIZE + 1}`;
   const rows = await selectRows<SummaryRow & { cursorJson: string }>(
     database,
     sql`SELECT ${SUMMARY_COLUMNS}, json_array(${sortColumns}) AS cursorJson
           FROM pour
-         WHERE ${isAfterCursor} AND ${condition}
-         ORDER BY ${buildOrderTerms(sortKey)}
-         LIMIT ${POUR_PAGE_SIZE + 1}`,
+         WHERE row_id IN (${pageRowIds})
+         ORDER BY ${buildOrderTerms(sortKey)}`,
   );
   const cursorRow = rows.length > POUR_PAGE_SIZE ? rows[POUR_PAGE_SIZE - 1] : undefined;
   return {

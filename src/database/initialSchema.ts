@@ -127,6 +127,7 @@ const INDEXES = [
   'CREATE INDEX pour_by_attempt_group ON pour (attempt_group_id)',
   'CREATE INDEX pour_by_created_at ON pour (created_at)',
   'CREATE INDEX pour_by_updated_at ON pour (updated_at)',
+  'CREATE INDEX pour_rating_by_row_id ON pour (row_id, rating)',
   'CREATE INDEX photo_by_file_name ON photo (file_name)',
   'CREATE INDEX pour_tag_by_tag ON pour_tag (tag_row_id)',
   'CREATE INDEX mix_by_name ON mix (name_key)',

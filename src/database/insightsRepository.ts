@@ -32,11 +32,12 @@ const TOP_TECHNIQUES_QUERY = sql`
    ORDER BY meanRating DESC, pourCount DESC, technique.name_key
    LIMIT ${TOP_TECHNIQUE_COUNT}`;
 
+// Without INDEXED BY, SQLite reads each rating from the pour table, which exceeds the page cache.
 const BEST_PAINTS_QUERY = sql`
   WITH paint_rating AS (
     SELECT paint_row_id, COUNT(*) AS usageCount, AVG(pour.rating) AS meanRating
       FROM (SELECT DISTINCT paint_row_id, pour_row_id FROM recipe_line WHERE paint_row_id IS NOT NULL)
-      JOIN pour ON pour.row_id = pour_row_id
+      JOIN pour INDEXED BY pour_rating_by_row_id ON pour.row_id = pour_row_id
      GROUP BY paint_row_id)
   SELECT ${PAINT_COLUMNS}, usageCount, meanRating
     FROM paint_rating

@@ -31,6 +31,17 @@ function buildCompletePourStatements(pour: Pour): SqlStatement[] {
   ];
 }
 
+/** Statements with equal text share one string, so only their parameters add memory for each pour. */
+function buildInternedStatements(pours: Pour[]): SqlStatement[] {
+  const internedTexts = new Map<string, string>();
+  function internStatement({ sql: text, parameters }: SqlStatement): SqlStatement {
+    const internedText = internedTexts.get(text) ?? text;
+    internedTexts.set(internedText, internedText);
+    return { sql: internedText, parameters };
+  }
+  return pours.flatMap(pour => buildCompletePourStatements(pour).map(internStatement));
+}
+
 /**
  * Upserts the records of `logbook` by id, with their sales and timestamps, and changes no other record.
  * Each technique, paint and tag that a pour references must be in `logbook` or already stored.
@@ -40,6 +51,6 @@ export function writeLogbook(database: SqlDriver, logbook: Logbook): Promise<voi
     ...logbook.techniques.map(buildTechniqueUpsert),
     ...logbook.paints.map(buildPaintUpsert),
     ...logbook.tags.map(buildTagUpsert),
-    ...logbook.pours.flatMap(buildCompletePourStatements),
+    ...buildInternedStatements(logbook.pours),
   ]);
 }

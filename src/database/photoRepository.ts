@@ -1,9 +1,7 @@
 import type { Photo } from '../models/photo';
 import { buildPourRowIdQuery } from './pourRowStatements';
-import { selectRows, sql } from './sql';
+import { selectRequiredRow, selectRows, sql } from './sql';
 import type { SqlDriver, SqlStatement } from './sqlDriver';
-
-type FileNameRow = Pick<Photo, 'fileName'>;
 
 /** Replaces the photo rows of `pourId`. */
 export function buildPhotoStatements(pourId: string, photos: Photo[]): SqlStatement[] {
@@ -17,13 +15,17 @@ export function buildPhotoStatements(pourId: string, photos: Photo[]): SqlStatem
 }
 
 export async function listAllPhotoFileNames(database: SqlDriver): Promise<string[]> {
-  const rows = await selectRows<FileNameRow>(database, sql`SELECT DISTINCT file_name AS fileName FROM photo`);
-  return rows.map(row => row.fileName);
+  // Startup calls this, and one JSON value is faster to transfer than one row for each photo.
+  const { json } = await selectRequiredRow<{ json: string }>(
+    database,
+    sql`SELECT json_group_array(DISTINCT file_name) AS json FROM photo`,
+  );
+  return JSON.parse(json);
 }
 
 /** Returns the names of the files that `pourId` references and no other pour does. */
 export async function listExclusivePhotoFileNames(database: SqlDriver, pourId: string): Promise<string[]> {
-  const rows = await selectRows<FileNameRow>(
+  const rows = await selectRows<{ fileName: string }>(
     database,
     sql`SELECT file_name AS fileName
           FROM photo

@@ -2,25 +2,34 @@ import type { SqlDriver, SqlStatement, SqlValue } from './sqlDriver';
 
 type SqlPart = SqlValue | SqlStatement;
 
-function toFragment(part: SqlPart): SqlStatement {
-  return typeof part === 'object' && part !== null ? part : { sql: '?', parameters: [part] };
+function appendPart(statement: SqlStatement, part: SqlPart): void {
+  if (typeof part === 'object' && part !== null) {
+    statement.sql += part.sql;
+    statement.parameters.push(...part.parameters);
+  } else {
+    statement.sql += '?';
+    statement.parameters.push(part);
+  }
 }
 
-/** A template tag. An interpolated value becomes a bound parameter, and an interpolated statement is inlined. */
+/** A template tag that binds each interpolated value as a parameter, and inlines each nested statement. */
 export function sql(texts: TemplateStringsArray, ...parts: SqlPart[]): SqlStatement {
-  const fragments = parts.map(toFragment);
-  return {
-    sql: texts.map((text, index) => text + (fragments[index]?.sql ?? '')).join(''),
-    parameters: fragments.flatMap(fragment => fragment.parameters),
-  };
+  const statement = createRawSql('');
+  parts.forEach((part, index) => {
+    statement.sql += texts[index];
+    appendPart(statement, part);
+  });
+  statement.sql += texts[parts.length];
+  return statement;
 }
 
 export function joinSql(parts: readonly SqlPart[], separator = ', '): SqlStatement {
-  const fragments = parts.map(toFragment);
-  return {
-    sql: fragments.map(fragment => fragment.sql).join(separator),
-    parameters: fragments.flatMap(fragment => fragment.parameters),
-  };
+  const statement = createRawSql('');
+  parts.forEach((part, index) => {
+    if (index > 0) statement.sql += separator;
+    appendPart(statement, part);
+  });
+  return statement;
 }
 
 /** `text` is executed as SQL, so it must never contain user input. */

@@ -40,8 +40,9 @@ function getNeutralFamily(saturation: number, brightness: number): ColorFamily |
   return brightness >= 88 ? 'white' : 'gray';
 }
 
-/** Classifies hues from red-orange to yellow, whose dark and muted shades are perceived as brown or olive. */
+/** Classifies hues from red-orange to yellow, whose other shades are perceived as cream, olive or brown. */
 function getWarmFamily(hue: number, saturation: number, brightness: number): ColorFamily {
+  if (saturation < 22 && brightness >= 88) return 'white';
   if (hue >= 52) return brightness < 60 ? 'green' : 'yellow';
   if (brightness < 74 || (saturation < 35 && brightness < 92)) return 'brown';
   return hue < 38 ? 'orange' : 'yellow';

@@ -1,0 +1,61 @@
+import { buildNonPaintLine, buildPaintLine, buildPour } from '../../dev/testing/builders';
+import { createTestDatabase } from '../../dev/testing/createTestDatabase';
+import { createRange } from '../utils/arrays';
+import { listRecentLines, listSavedMixes, MAX_SAVED_MIX_COUNT } from './recipeRepository';
+
+describe('listRecentLines', () => {
+  const buildPourWithLines = (createdAt, lines) => buildPour({ createdAt, recipe: { lines, mixes: [] } });
+
+  it('returns the latest line of each normalized label, latest first', async () => {
+    const floetrol = buildNonPaintLine({ label: 'floetrol', amount: 3, isPerCup: true });
+    const glue = buildNonPaintLine({ label: 'PVA glue' });
+    const pours = [
+      buildPourWithLines(2, [floetrol]),
+      buildPourWithLines(3, [glue]),
+      buildPourWithLines(1, [buildNonPaintLine({ label: 'Floetrol' })]),
+    ];
+    expect(await listRecentLines(await createTestDatabase({ pours }), 'medium')).toEqual([glue, floetrol]);
+  });
+
+  it('returns only lines of the requested kind', async () => {
+    const water = buildNonPaintLine({ kind: 'water', label: '', amount: null });
+    const pours = [buildPourWithLines(1, [buildPaintLine(), buildNonPaintLine(), water])];
+    expect(await listRecentLines(await createTestDatabase({ pours }), 'water')).toEqual([water]);
+  });
+});
+
+describe('listSavedMixes', () => {
+  function buildSavedMix(name) {
+    return {
+      mix: { id: 'mix', name },
+      lines: [buildPaintLine({ mixId: 'mix' }), buildNonPaintLine({ mixId: 'mix' })],
+    };
+  }
+
+  /** Stores each mix in its own pour. `savedMixes` is ordered oldest first. */
+  function createDatabaseWithMixes(savedMixes) {
+    const pours = savedMixes.map(({ mix, lines }, createdAt) =>
+      buildPour({ createdAt, recipe: { mixes: [mix], lines: [...lines, buildPaintLine()] } }),
+    );
+    return createTestDatabase({ pours });
+  }
+
+  const newerMixes = createRange(MAX_SAVED_MIX_COUNT).map(index => buildSavedMix(`Mix ${index}`));
+
+  it('returns the latest mix of each normalized name with its lines, latest first', async () => {
+    const mixes = ['pale jade', 'Deep sea', 'Pale Jade'].map(buildSavedMix);
+    expect(await listSavedMixes(await createDatabaseWithMixes(mixes))).toEqual([mixes[2], mixes[1]]);
+  });
+
+  it('omits the mixes older than the limit', async () => {
+    const database = await createDatabaseWithMixes([buildSavedMix('Crème'), ...newerMixes]);
+    expect(await listSavedMixes(database)).toEqual([...newerMixes].reverse());
+  });
+
+  it('finds a mix older than the limit by name', async () => {
+    const oldestMix = buildSavedMix('Crème');
+    expect(await listSavedMixes(await createDatabaseWithMixes([oldestMix, ...newerMixes]), 'CREM')).toEqual([
+      oldestMix,
+    ]);
+  });
+});
