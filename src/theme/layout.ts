@@ -1,0 +1,22 @@
+import { useWindowDimensions } from 'react-native';
+
+export const spacing = { extraSmall: 4, small: 8, medium: 12, large: 16, screen: 20, extraLarge: 24 };
+
+export const radii = { small: 10, field: 14, photo: 14, card: 18, sheet: 28, full: 999 };
+
+export const shadows = { low: '0 1px 3px #0000001F', high: '0 8px 20px #00000033' };
+
+export const MIN_TOUCH_SIZE = 44;
+export const CONTROL_HEIGHT = 52;
+export const MOTION_DURATION_MS = 200;
+
+const MAX_CONTENT_WIDTH = 600;
+const MIN_SPLIT_VIEW_WIDTH = 700;
+
+/** Centers a form or sheet in a wide window. */
+export const centeredColumn = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;
+
+/** Returns true if the window is wide enough to display a list beside its detail. */
+export function useIsSplitView(): boolean {
+  return useWindowDimensions().width >= MIN_SPLIT_VIEW_WIDTH;
+}
