@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 /** Dates are local YYYY-MM-DD strings. */
 export type DatePickerProps = {
@@ -16,4 +16,5 @@ export type DatePickerProps = {
 export type NativeComponents = {
   /** On Android, mounting opens the system dialog and renders nothing. Elsewhere it renders inline. */
   DatePicker: ComponentType<DatePickerProps>;
+  SafeAreaProvider: ComponentType<{ children: ReactNode }>;
 };

@@ -1,3 +1,4 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { NativeComponents } from '../nativeComponents';
 import { createPhotoStorage } from '../photoStorage';
 import type { Services } from '../services';
@@ -22,7 +23,7 @@ import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeSharing } from './nativeSharing';
 import { createNativeSqlDriver } from './nativeSqlDriver';
 
-export const nativeComponents: NativeComponents = { DatePicker: NativeDatePicker };
+export const nativeComponents: NativeComponents = { DatePicker: NativeDatePicker, SafeAreaProvider };
 
 /** Starts crash reporting. The database and the billing store connect later, on request. */
 export function createNativeServices(): Services {

@@ -1,0 +1,16 @@
+import { strToU8 } from 'fflate';
+import initSqlJs from 'sql.js';
+import type { Logbook } from '../../src/models/logbook';
+import { createMemoryServices, type MemoryServices } from '../createMemoryServices';
+import { getPhotoFileNames, seedActiveEntitlement, seedDatabase, seedPhotoFiles } from '../seedServices';
+import { buildLogbook } from './builders';
+
+/** Returns the services of a subscriber's device that stores `records` and their photo files. */
+export async function createTestServices(records: Partial<Logbook> = {}): Promise<MemoryServices> {
+  const services = createMemoryServices(await initSqlJs());
+  const logbook = buildLogbook(records);
+  await seedDatabase(services.database, logbook);
+  getPhotoFileNames(logbook).forEach(fileName => seedPhotoFiles(services, fileName, strToU8(fileName)));
+  await seedActiveEntitlement(services);
+  return services;
+}

@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import type { DecimalSeparator } from '../utils/numberParsing';
+import { dateSchema } from './fields';
+import { pourContentSchema, type PourContent } from './pour';
+import { createSurfaceInput, surfaceInputSchema } from './surfaceInput';
+
+export const WIZARD_STEPS = ['photos', 'basics', 'technique', 'recipe', 'surface', 'notes'] as const;
+
+/** PourContent while it is being edited: text is as typed, and required values may be missing. */
+const pourDraftSchema = pourContentSchema.extend({
+  title: z.string(),
+  rating: pourContentSchema.shape.rating.nullable(),
+  techniqueId: pourContentSchema.shape.techniqueId.nullable(),
+  surface: surfaceInputSchema,
+  notes: z.string(),
+  /** The text in the tag field that has not been confirmed. */
+  tagText: z.string(),
+});
+
+export const draftSessionSchema = z.object({
+  mode: z.enum(['create', 'edit', 'repeat']),
+  step: z.enum(WIZARD_STEPS),
+  draft: pourDraftSchema,
+  initialDraft: pourDraftSchema,
+  /** The sale date of the edited pour, which its pour date may not exceed. */
+  soldOn: dateSchema.nullable(),
+});
+
+export type WizardStep = (typeof WIZARD_STEPS)[number];
+export type PourDraft = z.infer<typeof pourDraftSchema>;
+export type DraftSession = z.infer<typeof draftSessionSchema>;
+
+/** The values that a repeat takes from an earlier pour. */
+export type RepeatValues = Pick<
+  PourContent,
+  'attemptGroupId' | 'title' | 'techniqueId' | 'recipe' | 'surface' | 'tags'
+>;
+
+type DraftValues = Partial<PourContent> & Pick<PourContent, 'id' | 'pourDate' | 'surface'>;
+
+export function createDraft(values: DraftValues, decimalSeparator: DecimalSeparator): PourDraft {
+  return {
+    id: values.id,
+    attemptGroupId: values.attemptGroupId ?? values.id,
+    title: values.title ?? '',
+    pourDate: values.pourDate,
+    rating: values.rating ?? null,
+    techniqueId: values.techniqueId ?? null,
+    photos: values.photos ?? [],
+    recipe: values.recipe ?? { lines: [], mixes: [] },
+    surface: createSurfaceInput(values.surface, decimalSeparator),
+    notes: values.notes ?? '',
+    tags: values.tags ?? [],
+    tagText: '',
+  };
+}

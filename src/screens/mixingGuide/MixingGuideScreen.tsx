@@ -1,0 +1,3 @@
+export function MixingGuideScreen() {
+  return null;
+}

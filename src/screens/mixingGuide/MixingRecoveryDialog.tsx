@@ -1,0 +1,3 @@
+export function MixingRecoveryDialog() {
+  return null;
+}

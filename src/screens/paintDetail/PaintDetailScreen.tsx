@@ -1,0 +1,3 @@
+export function PaintDetailScreen() {
+  return null;
+}

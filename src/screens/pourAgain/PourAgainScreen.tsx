@@ -1,0 +1,3 @@
+export function PourAgainScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PourDetailPane(_props: { pourId: string }) {
+  return null;
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+
+export function CrashScreen({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ErrorState title={t('startup.crashTitle')} message={t('startup.crashMessage')} onRetry={onRetry} />
+    </Screen>
+  );
+}

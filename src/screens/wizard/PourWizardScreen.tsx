@@ -1,0 +1,3 @@
+export function PourWizardScreen() {
+  return null;
+}

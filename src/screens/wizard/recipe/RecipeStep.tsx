@@ -1,0 +1,3 @@
+export function RecipeStep(_props: { draft: object }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SurfaceStep(_props: { draft: object }) {
+  return null;
+}
