@@ -1,1 +1,5 @@
-export const GALLERY_STATES = [];
+import type { ScreenState } from '../screenState';
+
+export const GALLERY_STATES: ScreenState[] = [
+  { name: 'gallery-grid', isMainState: true, expectedText: '16 pours' },
+];
