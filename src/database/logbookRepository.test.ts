@@ -3,7 +3,6 @@ import { createSampleLogbook } from '../../dev/sampleData/sampleLogbook';
 import {
   buildLogbook,
   buildPaint,
-  buildPour,
   buildPourWithPaints,
   buildSale,
   buildTag,
