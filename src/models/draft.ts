@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import * as z from 'zod';
 import type { DecimalSeparator } from '../utils/numberParsing';
 import { dateSchema } from './fields';
@@ -52,5 +53,30 @@ export function createDraft(values: DraftValues, decimalSeparator: DecimalSepara
     notes: values.notes ?? '',
     tags: values.tags ?? [],
     tagText: '',
+  };
+}
+
+/** Returns null before the first step and after the last. */
+export function getAdjacentStep(step: WizardStep, offset: -1 | 1): WizardStep | null {
+  return WIZARD_STEPS[WIZARD_STEPS.indexOf(step) + offset] ?? null;
+}
+
+export function isStepAfter(step: WizardStep, otherStep: WizardStep): boolean {
+  return WIZARD_STEPS.indexOf(step) > WIZARD_STEPS.indexOf(otherStep);
+}
+
+/** A repeat always has unsaved changes, because its scaled recipe is not stored. */
+export function hasUnsavedChanges({ mode, draft, initialDraft }: DraftSession): boolean {
+  return mode === 'repeat' || !dequal(draft, initialDraft);
+}
+
+/** Clears a technique that is not in `techniqueIds`, and returns from a later step to the Technique step. */
+export function clearMissingTechnique(session: DraftSession, techniqueIds: string[]): DraftSession {
+  const { draft, step } = session;
+  if (draft.techniqueId === null || techniqueIds.includes(draft.techniqueId)) return session;
+  return {
+    ...session,
+    step: isStepAfter(step, 'technique') ? 'technique' : step,
+    draft: { ...draft, techniqueId: null },
   };
 }

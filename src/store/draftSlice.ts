@@ -35,9 +35,11 @@ export const draftSlice = createSlice({
   selectors: {
     selectDraftStatus: state => state.status,
     selectDraftSession: state => state.session,
+    selectOpenDraftSession: state => (state.status === 'open' ? state.session : null),
     selectDraftRecoveryCopy: state => (state.status === 'closed' ? null : state.session),
   },
 });
 
 export const { openDraft, recoverDraft, updateDraft, setDraftStep, closeDraft } = draftSlice.actions;
-export const { selectDraftStatus, selectDraftSession, selectDraftRecoveryCopy } = draftSlice.selectors;
+export const { selectDraftStatus, selectDraftSession, selectOpenDraftSession, selectDraftRecoveryCopy } =
+  draftSlice.selectors;

@@ -1,11 +1,28 @@
 import { getLatestSurface } from '../database/pourRepository';
-import { createDraft, draftSessionSchema, type RepeatValues, type WizardStep } from '../models/draft';
+import { readTechniques } from '../database/techniqueRepository';
+import {
+  clearMissingTechnique,
+  createDraft,
+  draftSessionSchema,
+  type DraftSession,
+  type RepeatValues,
+  type WizardStep,
+} from '../models/draft';
+import { parseDraft } from '../models/draftValidation';
 import type { Pour } from '../models/pour';
 import { copyRecipe } from '../models/recipeCopy';
 import { createEmptySurface } from '../models/surfaceInput';
 import { readStoredJson } from '../services/keyValueStorage';
 import { toDateString } from '../utils/dates';
-import { openDraft, recoverDraft } from './draftSlice';
+import { deleteUnsavedPhotos } from '../workflows/deleteUnsavedPhotos';
+import {
+  closeDraft,
+  openDraft,
+  recoverDraft,
+  selectDraftSession,
+  selectOpenDraftSession,
+} from './draftSlice';
+import { pourApi } from './pourApi';
 import { selectSettings } from './settingsSlice';
 import type { AppThunk } from './store';
 
@@ -56,5 +73,34 @@ export function loadRecoveredDraft(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { keyValueStorage }) => {
     const session = await readStoredJson(keyValueStorage, 'draft', draftSessionSchema);
     if (session) dispatch(recoverDraft(session));
+  };
+}
+
+/** Opens a recovered `session`, whose technique may have been deleted since it was written. */
+export function resumeDraft(session: DraftSession): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database, crashReporter }) => {
+    const techniques = await readTechniques(database).catch(crashReporter.reportError);
+    const techniqueIds = techniques?.map(technique => technique.id);
+    dispatch(openDraft(techniqueIds ? clearMissingTechnique(session, techniqueIds) : session));
+  };
+}
+
+/** Stores the open draft and closes it. If the write fails, rejects and retains the draft. */
+export function saveDraft(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { locale, idGenerator }) => {
+    const session = selectOpenDraftSession(getState());
+    if (!session) return;
+    const content = parseDraft(session.draft, locale.decimalSeparator, idGenerator.createId);
+    await dispatch(pourApi.endpoints.savePour.initiate(content, { track: false })).unwrap();
+    dispatch(closeDraft());
+  };
+}
+
+/** Closes the draft, which removes its recovery copy, and deletes the photos imported for it. */
+export function discardDraft(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    const photos = selectDraftSession(getState())?.draft.photos ?? [];
+    dispatch(closeDraft());
+    await deleteUnsavedPhotos(services, photos);
   };
 }

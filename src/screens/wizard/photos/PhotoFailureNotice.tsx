@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { useShowToast } from '../../../components/ToastProvider';
+import { useServices } from '../../../services/platformContext';
+import type { PhotoFailure } from '../../../store/draftPhotoThunks';
+
+export function PhotoFailureNotice({ failure }: { failure: PhotoFailure }) {
+  const { t } = useTranslation();
+  switch (failure.code) {
+    case 'cameraDenied':
+    case 'libraryDenied':
+      return (
+        <Notice
+          tone="info"
+          message={t(`wizard.photos.failures.${failure.code}`)}
+          action={<SettingsButton />}
+        />
+      );
+    case 'cameraUnavailable':
+      return <Notice tone="info" message={t('wizard.photos.failures.cameraUnavailable')} />;
+    case 'importFailed':
+      return (
+        <Notice
+          tone="error"
+          message={t('wizard.photos.failures.importFailed', { count: failure.failedCount })}
+        />
+      );
+    default:
+      return <Notice tone="error" message={t(`wizard.photos.failures.${failure.code}`)} />;
+  }
+}
+
+function SettingsButton() {
+  const { t } = useTranslation();
+  const { linking } = useServices();
+  const showToast = useShowToast();
+
+  function openSettings() {
+    linking
+      .openAppSettings()
+      .catch(() => showToast({ message: t('wizard.photos.settingsFailed'), tone: 'error' }));
+  }
+
+  return (
+    <Button
+      variant="text"
+      size="small"
+      icon="cog-outline"
+      label={t('wizard.photos.openSettings')}
+      onPress={openSettings}
+    />
+  );
+}
