@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CurrencyPicker } from '../../components/CurrencyPicker';
+import { FormField } from '../../components/FormField';
+import { Icon } from '../../components/Icon';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { MenuSheet } from '../../components/MenuSheet';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useShowToast } from '../../components/ToastProvider';
+import { useFormatters } from '../../i18n/I18nProvider';
+import { toCoverageInput } from '../../models/coverageInput';
+import { getErrorCode } from '../../models/errors';
+import { APPEARANCES, type Settings } from '../../models/settings';
+import { LENGTH_UNITS } from '../../models/surface';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings, updateSettings } from '../../store/settingsSlice';
+import { CoverageSheet } from './CoverageSheet';
+
+const APPEARANCE_ICONS = {
+  system: 'theme-light-dark',
+  light: 'white-balance-sunny',
+  dark: 'weather-night',
+} as const;
+
+export function DefaultsSection() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const { defaultUnit, defaultCurrency, appearance, coverageRate } = useAppSelector(selectSettings);
+  const [openSheet, setOpenSheet] = useState<'appearance' | 'coverage' | null>(null);
+
+  function saveSettings(changes: Partial<Settings>, failureMessage: string) {
+    dispatch(updateSettings(changes)).catch((error: unknown) => {
+      const isStorageFull = getErrorCode(error) === 'storageFull';
+      showToast({ tone: 'error', message: isStorageFull ? t('errors.storageFull') : failureMessage });
+    });
+  }
+
+  return (
+    <FormField label={t('settings.defaults')}>
+      <ListGroup>
+        <ListRow
+          title={t('settings.units')}
+          leading={<Icon name="ruler" />}
+          accessory={
+            <SegmentedControl
+              label={t('settings.units')}
+              values={LENGTH_UNITS}
+              selectedValue={defaultUnit}
+              getLabel={unit => t(`terms.lengthUnits.${unit}`)}
+              onChange={unit => saveSettings({ defaultUnit: unit }, t('settings.saveFailed.defaultUnit'))}
+            />
+          }
+        />
+        <CurrencyPicker
+          currencyCode={defaultCurrency}
+          onChange={code => saveSettings({ defaultCurrency: code }, t('settings.saveFailed.defaultCurrency'))}
+        >
+          <ListRow
+            hasChevron
+            title={t('common.currency')}
+            value={defaultCurrency}
+            leading={<Icon name="cash" />}
+          />
+        </CurrencyPicker>
+        <ListRow
+          hasChevron
+          title={t('settings.appearance')}
+          value={t(`settings.appearances.${appearance}`)}
+          leading={<Icon name="theme-light-dark" />}
+          onPress={() => setOpenSheet('appearance')}
+        />
+        <ListRow
+          hasChevron
+          title={t('settings.coverage.title')}
+          subtitle={t(`settings.coverage.summaries.${defaultUnit}`, {
+            value: formatNumber(toCoverageInput(coverageRate, defaultUnit)),
+          })}
+          leading={<Icon name="cup-water" />}
+          onPress={() => setOpenSheet('coverage')}
+        />
+      </ListGroup>
+      {openSheet === 'appearance' && (
+        <MenuSheet
+          title={t('settings.appearance')}
+          items={APPEARANCES.map(option => ({
+            label: t(`settings.appearances.${option}`),
+            icon: APPEARANCE_ICONS[option],
+            isChecked: option === appearance,
+            onSelect: () => saveSettings({ appearance: option }, t('settings.saveFailed.appearance')),
+          }))}
+          onClosed={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'coverage' && <CoverageSheet onClosed={() => setOpenSheet(null)} />}
+    </FormField>
+  );
+}
