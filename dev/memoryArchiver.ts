@@ -38,7 +38,7 @@ export function createMemoryArchiver(fileSystem: MemoryFileSystem): Archiver {
 
     async extractArchive(archivePath, outputDirectory, options) {
       const extractedFiles = unzipSync(fileSystem.readFile(archivePath), {
-        filter: ({ name }) => !name.endsWith('/'),
+        filter: ({ name }) => !name.endsWith('/') && (options.entryPaths?.includes(name) ?? true),
       });
       reportProgress(options, 0.5);
       await fileSystem.createDirectory(outputDirectory);

@@ -10,6 +10,8 @@ export type ListRowProps = Omit<TouchableProps, 'children'> & {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Content below the title and subtitle, such as a rating. */
+  details?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
   leading?: ReactNode;
@@ -23,6 +25,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  details,
   value,
   leading,
   trailing,
@@ -44,6 +47,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {details}
       </View>
       {value !== undefined && <AppText color="onSurfaceVariant">{value}</AppText>}
       {trailing}

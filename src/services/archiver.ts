@@ -8,6 +8,11 @@ export type ArchiveOptions = {
   onProgress?: (fraction: number) => void;
 };
 
+export type ExtractOptions = ArchiveOptions & {
+  /** A nonempty list of the entries to extract. The default is every entry. */
+  entryPaths?: string[];
+};
+
 /** Reads and writes ZIP files. A failed operation may leave partial output, which the caller deletes. */
 export interface Archiver {
   /**
@@ -17,5 +22,5 @@ export interface Archiver {
   createArchive(sourcePaths: string[], archivePath: string, options: ArchiveOptions): Promise<void>;
   /** Returns file entries only. Rejects if `archivePath` is not a readable ZIP. */
   listEntries(archivePath: string): Promise<ArchiveEntry[]>;
-  extractArchive(archivePath: string, outputDirectory: string, options: ArchiveOptions): Promise<void>;
+  extractArchive(archivePath: string, outputDirectory: string, options: ExtractOptions): Promise<void>;
 }

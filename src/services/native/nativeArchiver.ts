@@ -59,9 +59,9 @@ export const nativeArchiver: Archiver = {
     );
   },
 
-  extractArchive(archivePath, outputDirectory, { signal, onProgress }) {
+  extractArchive(archivePath, outputDirectory, { signal, onProgress, entryPaths }) {
     return runWithProgress(onProgress, async () => {
-      await unzip(archivePath, outputDirectory, { signal });
+      await unzip(archivePath, outputDirectory, { signal, entries: entryPaths });
       await verifyExtractedSizes(archivePath, outputDirectory);
     });
   },
