@@ -1,4 +1,4 @@
-import type { PourContent, PourDetail } from '../models/pour';
+import type { Pour, PourContent, PourDetail } from '../models/pour';
 import { getPaintLines } from '../models/recipe';
 import type { Surface } from '../models/surface';
 import { buildPaintInsert } from './paintStatements';
@@ -63,4 +63,8 @@ export function ratePour(
 /** Deletes the pour and, by cascade, its photo rows, lines, mixes, tag links and sale. */
 export function deletePourRows(database: SqlDriver, pourId: string): Promise<void> {
   return database.executeTransaction([sql`DELETE FROM pour WHERE id = ${pourId}`]);
+}
+
+export function listAttemptPours(database: SqlDriver, attemptGroupId: string): Promise<Pour[]> {
+  return readPours(database, sql`pour.attempt_group_id = ${attemptGroupId}`);
 }

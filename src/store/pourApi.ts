@@ -9,12 +9,13 @@ import {
   countPoursChangedSince,
   getLatestSurface,
   getPour,
+  listAttemptPours,
   ratePour,
   type PourRating,
 } from '../database/pourRepository';
 import { deleteSale, saveSale, type PourSale } from '../database/saleRepository';
 import type { GalleryQuery } from '../models/galleryQuery';
-import type { PourContent, PourDetail, PourSummary } from '../models/pour';
+import type { Pour, PourContent, PourDetail, PourSummary } from '../models/pour';
 import type { Surface } from '../models/surface';
 import { deletePour } from '../workflows/deletePour';
 import { savePour } from '../workflows/savePour';
@@ -35,6 +36,7 @@ export const pourApi = logbookApi.injectEndpoints({
     getPour: builder.query<PourDetail | null, string>(createQueryOptions(getPour)),
     getLatestSurface: builder.query<Surface | null, void>(createQueryOptions(getLatestSurface)),
     listAttempts: builder.query<PourSummary[], string>(createQueryOptions(listAttempts)),
+    listAttemptPours: builder.query<Pour[], string>(createQueryOptions(listAttemptPours)),
     countPoursChangedSince: builder.query<number, number>(createQueryOptions(countPoursChangedSince)),
     savePour: builder.mutation<string, PourContent>(createMutationOptions(savePour)),
     deletePour: builder.mutation<null, string>(createVoidMutationOptions(deletePour)),
@@ -62,6 +64,7 @@ export const {
   useGetPourQuery,
   useGetLatestSurfaceQuery,
   useListAttemptsQuery,
+  useListAttemptPoursQuery,
   useCountPoursChangedSinceQuery,
   useSavePourMutation,
   useDeletePourMutation,

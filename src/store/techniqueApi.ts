@@ -30,9 +30,23 @@ export const techniqueApi = logbookApi.injectEndpoints({
         dispatch(removeTechniqueFilter(deletion.id));
       }),
     ),
-    setGoToTechniques: builder.mutation<null, string[]>(
-      createVoidMutationOptions(({ database }, techniqueIds) => setGoToTechniques(database, techniqueIds)),
-    ),
+    setGoToTechniques: builder.mutation<null, string[]>({
+      ...createVoidMutationOptions(({ database }, techniqueIds: string[]) =>
+        setGoToTechniques(database, techniqueIds),
+      ),
+      // An optimistic update, so that a dropped row stays in position and a second change builds on the first.
+      onQueryStarted(techniqueIds, { dispatch, queryFulfilled }): void {
+        const patch = dispatch(
+          techniqueApi.util.updateQueryData('listTechniques', undefined, techniques => {
+            for (const technique of techniques) {
+              const index = techniqueIds.indexOf(technique.id);
+              technique.goToOrder = index === -1 ? null : index;
+            }
+          }),
+        );
+        queryFulfilled.catch(patch.undo);
+      },
+    }),
   }),
 });
 
