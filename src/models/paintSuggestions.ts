@@ -1,0 +1,56 @@
+import { groupItems } from '../utils/arrays';
+import { normalizeText } from '../utils/textNormalization';
+import type { Paint } from './paint';
+import type { PaintInput } from './paintInput';
+import { STARTER_BRANDS, STARTER_COLORS } from './starterLists';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+type NamedOption = { name: string; hex?: string | null };
+
+/** `key` is the normalized `name`. A brand has no `hex`. */
+export type PaintSuggestion = NamedOption & { key: string };
+
+/** Retains the first of the options that have the same normalized name. */
+function toSuggestions(options: NamedOption[]): PaintSuggestion[] {
+  const suggestions = options.map(option => ({ ...option, key: normalizeText(option.name) }));
+  return [...groupItems(suggestions, ({ key }) => key).values()].flatMap(group => group.slice(0, 1));
+}
+
+export function listBrandSuggestions(libraryPaints: Paint[] = []): PaintSuggestion[] {
+  const names = [...libraryPaints.map(paint => paint.brand), ...STARTER_BRANDS];
+  return toSuggestions(names.map(name => ({ name })));
+}
+
+export function listColorSuggestions(libraryPaints: Paint[] = []): PaintSuggestion[] {
+  const libraryColors = libraryPaints.map(paint => ({ name: paint.colorName, hex: paint.swatchHex }));
+  return toSuggestions([...libraryColors, ...STARTER_COLORS]);
+}
+
+/** Returns the first suggestions with a word that starts with `text`, except the one already typed. */
+export function filterPaintSuggestions(suggestions: PaintSuggestion[], text: string): PaintSuggestion[] {
+  const wordPrefix = ` ${normalizeText(text)}`;
+  return suggestions
+    .filter(({ key, name }) => ` ${key}`.includes(wordPrefix) && name !== text.trim())
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Matches the whole name, or else its leading words, as in "Phthalo Blue (Green Shade)". */
+function findSwatchHex(colorSuggestions: PaintSuggestion[], colorName: string): string | null {
+  const nameKey = normalizeText(colorName);
+  const match =
+    colorSuggestions.find(({ key }) => key === nameKey) ??
+    colorSuggestions.find(({ key }) => nameKey.startsWith(`${key} `));
+  return match?.hex ?? null;
+}
+
+/** Sets `colorName`, and prefills the swatch of a known color. A stored or chosen swatch is retained. */
+export function setColorName(
+  input: PaintInput,
+  colorName: string,
+  colorSuggestions: PaintSuggestion[],
+): PaintInput {
+  if (input.swatchText !== '' && !input.isSwatchPrefilled) return { ...input, colorName };
+  const hex = findSwatchHex(colorSuggestions, colorName);
+  return { ...input, colorName, swatchText: hex ?? '', isSwatchPrefilled: hex !== null };
+}
