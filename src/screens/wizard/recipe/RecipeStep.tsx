@@ -1,3 +1,55 @@
-export function RecipeStep(_props: { draft: object }) {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import type { PourDraft } from '../../../models/draft';
+import { DraggableRecipeList } from './DraggableRecipeList';
+import { LineEditor } from './LineEditor';
+import { MixEditor } from './MixEditor';
+import { MixMenu } from './MixMenu';
+import { MoveMenu } from './MoveMenu';
+import { PaintPicker } from './PaintPicker';
+import { RecipeHeader } from './RecipeHeader';
+import type { RecipeSheet } from './recipeSheet';
+import { SavedMixPicker } from './SavedMixPicker';
+
+export function RecipeStep({ draft: { recipe } }: { draft: PourDraft }) {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<RecipeSheet | null>(null);
+  const header = <RecipeHeader recipe={recipe} onOpenSheet={setOpenSheet} />;
+
+  function renderSheet(sheet: RecipeSheet) {
+    const sheetProps = { recipe, onClosed: () => setOpenSheet(null) };
+    switch (sheet.type) {
+      case 'paintPicker':
+        return <PaintPicker {...sheetProps} />;
+      case 'savedMixes':
+        return <SavedMixPicker {...sheetProps} />;
+      case 'lineEditor':
+        return <LineEditor {...sheetProps} line={sheet.line} onOpenSheet={setOpenSheet} />;
+      case 'mixEditor':
+        return <MixEditor {...sheetProps} mix={sheet.mix} copiedLine={sheet.copiedLine} />;
+      case 'mixMenu':
+        return <MixMenu {...sheetProps} copiedLine={sheet.copiedLine} onOpenSheet={setOpenSheet} />;
+      case 'moveMenu':
+        return <MoveMenu {...sheetProps} id={sheet.id} name={sheet.name} />;
+    }
+  }
+
+  return (
+    <>
+      {recipe.lines.length > 0 ? (
+        <DraggableRecipeList recipe={recipe} header={header} onOpenSheet={setOpenSheet} />
+      ) : (
+        <>
+          {header}
+          <EmptyState
+            icon="palette-outline"
+            title={t('recipe.emptyTitle')}
+            message={t('recipe.emptyMessage')}
+          />
+        </>
+      )}
+      {openSheet && renderSheet(openSheet)}
+    </>
+  );
 }

@@ -1,0 +1,75 @@
+import { normalizeText } from '../utils/textNormalization';
+import { getHouseMediums, type Mix, type PaintLine, type Recipe, type RecipeLine } from './recipe';
+import { copyRecipe } from './recipeCopy';
+import { canAppendLines, normalizeRecipe } from './recipeEditing';
+
+function assignMixId(line: RecipeLine, mixId: string | null): RecipeLine {
+  if (line.mixId === mixId) return line;
+  return line.kind === 'paint' ? { ...line, mixId } : { ...line, mixId, isPerCup: false };
+}
+
+/** If `renamedMix` is a house medium of `recipe`, relabels the medium lines that refer to it. */
+function relabelMediumLines(recipe: Recipe, renamedMix: Mix): RecipeLine[] {
+  const houseMedium = getHouseMediums(recipe).find(mix => mix.id === renamedMix.id);
+  if (!houseMedium) return recipe.lines;
+  return recipe.lines.map(line => {
+    if (line.kind !== 'medium' || line.mixId === houseMedium.id) return line;
+    const isReference = normalizeText(line.label) === normalizeText(houseMedium.name);
+    return isReference ? { ...line, label: renamedMix.name } : line;
+  });
+}
+
+export function findMixByName(recipe: Recipe, name: string): Mix | undefined {
+  return recipe.mixes.find(mix => normalizeText(mix.name) === normalizeText(name));
+}
+
+/** Returns the lines outside any mix and those of `mixId`, because a line belongs to at most one mix. */
+export function getLinkableLines(recipe: Recipe, mixId?: string): RecipeLine[] {
+  return recipe.lines.filter(line => line.mixId === null || line.mixId === mixId);
+}
+
+/** Creates or renames `mix`, and makes `lineIds` its only lines. */
+export function linkMix(recipe: Recipe, mix: Mix, lineIds: string[]): Recipe {
+  const lines = relabelMediumLines(recipe, mix).map(line => {
+    if (lineIds.includes(line.id)) return assignMixId(line, mix.id);
+    return line.mixId === mix.id ? assignMixId(line, null) : line;
+  });
+  return normalizeRecipe({ lines, mixes: [...recipe.mixes.filter(({ id }) => id !== mix.id), mix] });
+}
+
+export function unlinkMix(recipe: Recipe, mix: Mix): Recipe {
+  return linkMix(recipe, mix, []);
+}
+
+/** Appends `line` to the mix, which retains its position. */
+export function addLineToMix(recipe: Recipe, line: RecipeLine, mixId: string): Recipe {
+  const otherLines = recipe.lines.filter(({ id }) => id !== line.id);
+  return normalizeRecipe({ ...recipe, lines: [...otherLines, assignMixId(line, mixId)] });
+}
+
+export function removeLineFromMix(recipe: Recipe, lineId: string): Recipe {
+  const lines = recipe.lines.map(line => (line.id === lineId ? assignMixId(line, null) : line));
+  return normalizeRecipe({ ...recipe, lines });
+}
+
+/** Returns a further line with the paint and amount of `line`, for use in a mix. */
+export function copyPaintLine(line: PaintLine, lineId: string): PaintLine {
+  return { ...line, id: lineId, mixId: null, ratioParts: null, notes: '' };
+}
+
+export function getMixesAvailableForPaint(recipe: Recipe, paintId: string): Mix[] {
+  const paintLines = recipe.lines.filter(line => line.kind === 'paint' && line.paint.id === paintId);
+  return recipe.mixes.filter(mix => paintLines.every(line => line.mixId !== mix.id));
+}
+
+/** Appends a mix of another pour under new ids. Returns null if the result would exceed MAX_LINE_COUNT. */
+export function appendSavedMix(
+  recipe: Recipe,
+  { mix, lines }: { mix: Mix; lines: RecipeLine[] },
+  createId: () => string,
+): Recipe | null {
+  if (findMixByName(recipe, mix.name)) return recipe;
+  if (!canAppendLines(recipe, lines.length)) return null;
+  const copy = copyRecipe({ lines, mixes: [mix] }, createId);
+  return { lines: [...recipe.lines, ...copy.lines], mixes: [...recipe.mixes, ...copy.mixes] };
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { FormField } from '../../../components/FormField';
+import { TextField } from '../../../components/TextField';
+import { useFormatters } from '../../../i18n/I18nProvider';
+import { TEXT_RULES } from '../../../models/fields';
+import { getLabelSuggestions, type LabelSuggestion } from '../../../models/labelSuggestions';
+import { createLineInput, type LineInput } from '../../../models/lineInput';
+import type { NonPaintLine, Recipe } from '../../../models/recipe';
+import { useServices } from '../../../services/platformContext';
+import { useListRecentLinesQuery } from '../../../store/recipeApi';
+
+type LabelFieldProps = {
+  recipe: Recipe;
+  line: NonPaintLine;
+  text: string;
+  onChange: (changes: Partial<LineInput>) => void;
+};
+
+export function LabelField({ recipe, line, text, onChange }: LabelFieldProps) {
+  const { t } = useTranslation();
+  const { formatAmount, formatTextError } = useFormatters();
+  const { decimalSeparator } = useServices().locale;
+  const { data: recentLines = [] } = useListRecentLinesQuery(line.kind);
+  const suggestions = getLabelSuggestions({ ...line, label: text }, recipe, recentLines);
+
+  function formatSuggestion({ label, recentLine }: LabelSuggestion): string {
+    if (!recentLine) return label;
+    const amount = formatAmount(recentLine.amount, recentLine.amountUnit);
+    return t('recipe.line.suggestionWithAmount', { label, amount });
+  }
+
+  function applySuggestion({ label, recentLine }: LabelSuggestion) {
+    Keyboard.dismiss();
+    if (!recentLine) return onChange({ label });
+    const { amount, amountUnit, isAsNeeded, isPerCup } = createLineInput(recentLine, decimalSeparator);
+    onChange({ label, amount, amountUnit, isAsNeeded, isPerCup });
+  }
+
+  return (
+    <FormField>
+      <TextField
+        label={t('common.name')}
+        placeholder={t(`recipe.line.labelPlaceholders.${line.kind}`)}
+        value={text}
+        errorMessage={formatTextError(text, TEXT_RULES.lineLabel)}
+        autoCorrect={false}
+        onChangeText={label => onChange({ label })}
+      />
+      {suggestions.length > 0 && (
+        <ChipGroup isScrollable>
+          {suggestions.map(suggestion => (
+            <Chip
+              key={suggestion.label}
+              label={formatSuggestion(suggestion)}
+              onPress={() => applySuggestion(suggestion)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+    </FormField>
+  );
+}

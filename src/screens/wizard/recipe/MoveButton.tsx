@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/IconButton';
+import type { ColorName } from '../../../theme/colors';
+import type { OpenRecipeSheet } from './recipeSheet';
+
+const DRAG_DELAY_MS = 180;
+
+type MoveButtonProps = {
+  id: string;
+  name: string;
+  color?: ColorName;
+  onDrag?: () => void;
+  onOpenSheet: OpenRecipeSheet;
+};
+
+/** A press opens the move menu of the line or mix with `id`. With `onDrag`, it is also a drag handle. */
+export function MoveButton({ id, name, color, onDrag, onOpenSheet }: MoveButtonProps) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={onDrag ? 'drag-horizontal-variant' : 'dots-horizontal'}
+      label={t('recipe.move', { name })}
+      variant="plain"
+      color={color}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={onDrag}
+      onPress={() => onOpenSheet({ type: 'moveMenu', id, name })}
+    />
+  );
+}

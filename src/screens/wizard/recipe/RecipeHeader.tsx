@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { ColorStrip } from '../../../components/ColorStrip';
+import { TitleRow } from '../../../components/TitleRow';
+import { useShowToast } from '../../../components/ToastProvider';
+import { getLinkableLines } from '../../../models/mixEditing';
+import { MIN_MIX_LINE_COUNT, NON_PAINT_KINDS, type NonPaintKind, type Recipe } from '../../../models/recipe';
+import { canAppendLines, createNonPaintLine } from '../../../models/recipeEditing';
+import { useServices } from '../../../services/platformContext';
+import { centeredColumn, spacing } from '../../../theme/layout';
+import type { OpenRecipeSheet } from './recipeSheet';
+import { useRecipeEditor } from './useRecipeEditor';
+
+export function RecipeHeader({ recipe, onOpenSheet }: { recipe: Recipe; onOpenSheet: OpenRecipeSheet }) {
+  const { t } = useTranslation();
+  const { idGenerator } = useServices();
+  const { showLineLimit } = useRecipeEditor();
+  const showToast = useShowToast();
+
+  function openNewLine(kind: NonPaintKind) {
+    if (!canAppendLines(recipe, 1)) return showLineLimit();
+    onOpenSheet({ type: 'lineEditor', line: createNonPaintLine(kind, idGenerator.createId()) });
+  }
+
+  function openNewMix() {
+    if (getLinkableLines(recipe).length >= MIN_MIX_LINE_COUNT) onOpenSheet({ type: 'mixEditor' });
+    else showToast({ tone: 'error', message: t('recipe.mix.tooFewAvailableLines') });
+  }
+
+  return (
+    <View style={styles.header}>
+      <TitleRow title={t('recipe.title')}>
+        <Button
+          label={t('recipe.addPaint')}
+          icon="plus"
+          size="small"
+          onPress={() => onOpenSheet({ type: 'paintPicker' })}
+        />
+      </TitleRow>
+      <ChipGroup>
+        {NON_PAINT_KINDS.map(kind => (
+          <Chip
+            key={kind}
+            label={t(`terms.lineKinds.${kind}`)}
+            icon="plus"
+            onPress={() => openNewLine(kind)}
+          />
+        ))}
+        <Chip label={t('recipe.linkMix')} icon="link-variant" onPress={openNewMix} />
+        <Chip
+          label={t('recipe.earlierMix')}
+          icon="history"
+          onPress={() => onOpenSheet({ type: 'savedMixes' })}
+        />
+      </ChipGroup>
+      <ColorStrip lines={recipe.lines} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...centeredColumn,
+    gap: spacing.medium,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.small,
+    paddingBottom: spacing.extraSmall,
+  },
+});

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ColorBands } from '../../../components/ColorBands';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { SheetScrollView } from '../../../components/SheetScrollView';
+import { useModalController } from '../../../components/useModalController';
+import type { SavedMix } from '../../../database/recipeRepository';
+import { useFormatters } from '../../../i18n/I18nProvider';
+import { appendSavedMix, findMixByName } from '../../../models/mixEditing';
+import { getSwatchHexes, type Recipe, type RecipeLine } from '../../../models/recipe';
+import { useServices } from '../../../services/platformContext';
+import { useListSavedMixesQuery } from '../../../store/recipeApi';
+import { radii } from '../../../theme/layout';
+import { AddStatus } from './AddStatus';
+import { SearchSheet, SearchSheetSkeleton } from './SearchSheet';
+import { useRecipeEditor } from './useRecipeEditor';
+
+function MixSwatch({ lines }: { lines: RecipeLine[] }) {
+  const hexes = getSwatchHexes(lines);
+  if (hexes.length === 0) return <IconCircle icon="cup-water" />;
+  return (
+    <View style={styles.swatch}>
+      <ColorBands hexes={hexes} />
+    </View>
+  );
+}
+
+export function SavedMixPicker({ recipe, onClosed }: { recipe: Recipe; onClosed: () => void }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatLineName } = useFormatters();
+  const { haptics, idGenerator } = useServices();
+  const { editRecipe } = useRecipeEditor();
+  const controller = useModalController(onClosed);
+  const [searchText, setSearchText] = useState('');
+  const { data: savedMixes, isError, refetch } = useListSavedMixesQuery(searchText);
+
+  function addMix(savedMix: SavedMix) {
+    haptics.playSelection();
+    editRecipe(current => appendSavedMix(current, savedMix, idGenerator.createId));
+    controller.closeModal();
+  }
+
+  function formatIngredient(line: RecipeLine): string {
+    const amount = formatAmount(line.amount, line.amountUnit);
+    return t('recipe.savedMixes.ingredient', { name: formatLineName(line), amount });
+  }
+
+  function renderMix(savedMix: SavedMix) {
+    const isAdded = findMixByName(recipe, savedMix.mix.name) !== undefined;
+    return (
+      <ListRow
+        key={savedMix.mix.name}
+        title={savedMix.mix.name}
+        subtitle={savedMix.lines.map(formatIngredient).join(' · ')}
+        leading={<MixSwatch lines={savedMix.lines} />}
+        trailing={<AddStatus isAdded={isAdded} />}
+        disabled={isAdded}
+        onPress={() => addMix(savedMix)}
+      />
+    );
+  }
+
+  function renderResults() {
+    if (isError) return <ErrorState title={t('recipe.savedMixes.loadError')} onRetry={refetch} />;
+    if (!savedMixes) return <SearchSheetSkeleton />;
+    if (savedMixes.length === 0) {
+      const cause = searchText.trim() === '' ? 'empty' : 'noMatches';
+      return (
+        <EmptyState
+          icon="link-variant"
+          title={t(`recipe.savedMixes.${cause}Title`)}
+          message={t(`recipe.savedMixes.${cause}Message`)}
+        />
+      );
+    }
+    return (
+      <SheetScrollView>
+        <ListGroup>{savedMixes.map(renderMix)}</ListGroup>
+      </SheetScrollView>
+    );
+  }
+
+  return (
+    <SearchSheet
+      controller={controller}
+      title={t('recipe.savedMixes.title')}
+      searchFieldProps={{
+        label: t('recipe.savedMixes.search'),
+        placeholder: t('recipe.savedMixes.searchPlaceholder'),
+        value: searchText,
+        onChangeText: setSearchText,
+      }}
+    >
+      {renderResults()}
+    </SearchSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: 36, height: 36, borderRadius: radii.full, overflow: 'hidden' },
+});

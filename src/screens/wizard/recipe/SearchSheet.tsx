@@ -1,0 +1,45 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { SearchField } from '../../../components/SearchField';
+import { ListSkeleton } from '../../../components/Skeleton';
+import type { ModalController } from '../../../components/useModalController';
+import { spacing } from '../../../theme/layout';
+
+type SearchSheetProps = {
+  controller: ModalController;
+  title: string;
+  searchFieldProps: ComponentProps<typeof SearchField>;
+  children: ReactNode;
+};
+
+/** A full-height sheet with a search field above its results. */
+export function SearchSheet({ controller, title, searchFieldProps, children }: SearchSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet
+      isFullHeight
+      controller={controller}
+      title={title}
+      trailing={
+        <Button label={t('common.done')} variant="text" onPress={controller.closeModal} style={styles.done} />
+      }
+    >
+      <SearchField {...searchFieldProps} style={styles.searchField} />
+      {children}
+    </BottomSheet>
+  );
+}
+
+export function SearchSheetSkeleton() {
+  return <ListSkeleton style={styles.skeleton} />;
+}
+
+const styles = StyleSheet.create({
+  // The offset aligns the label with the screen margin.
+  done: { left: spacing.small },
+  searchField: { marginHorizontal: spacing.screen, marginBottom: spacing.medium },
+  skeleton: { marginHorizontal: spacing.screen },
+});

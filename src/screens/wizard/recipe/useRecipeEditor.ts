@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '../../../components/ToastProvider';
+import { MAX_LINE_COUNT, type Recipe } from '../../../models/recipe';
+import { moveLineOrMix, type MoveOffset } from '../../../models/recipeOrder';
+import { useServices } from '../../../services/platformContext';
+import { selectDraftSession, updateDraft } from '../../../store/draftSlice';
+import { useAppDispatch } from '../../../store/hooks';
+
+/** The returned functions read the recipe when they are called, so a row can use them without subscribing to it. */
+export function useRecipeEditor() {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+
+  return useMemo(() => {
+    function showLineLimit() {
+      showToast({ tone: 'error', message: t('recipe.lineLimit', { maxCount: MAX_LINE_COUNT }) });
+    }
+
+    /** `applyEdit` returns null if its result would exceed MAX_LINE_COUNT. */
+    function editRecipe(applyEdit: (recipe: Recipe) => Recipe | null) {
+      dispatch((_dispatch, getState) => {
+        const session = selectDraftSession(getState());
+        if (!session) return;
+        const recipe = applyEdit(session.draft.recipe);
+        if (recipe) dispatch(updateDraft({ recipe }));
+        else showLineLimit();
+      });
+    }
+
+    function moveRow(id: string, offset: MoveOffset) {
+      haptics.playSelection();
+      editRecipe(recipe => moveLineOrMix(recipe, id, offset));
+    }
+
+    return { editRecipe, moveRow, showLineLimit };
+  }, [dispatch, haptics, showToast, t]);
+}
