@@ -1,0 +1,88 @@
+import { dequal } from 'dequal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { PaintFields } from '../../components/PaintFields';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { useModalController } from '../../components/useModalController';
+import { WriteErrorNotice } from '../../components/WriteErrorNotice';
+import type { Paint } from '../../models/paint';
+import { createPaintInput, parsePaintInput } from '../../models/paintInput';
+import { useListPaintsQuery, useMergePaintsMutation, useUpdatePaintMutation } from '../../store/paintApi';
+
+type EditPaintSheetProps = {
+  paint: Paint;
+  isLinkAutoFocused: boolean;
+  /** Receives the id of `paint`, or of the paint into which it was merged. */
+  onSaved: (paintId: string) => void;
+  onClosed: () => void;
+};
+
+export function EditPaintSheet({ paint, isLinkAutoFocused, onSaved, onClosed }: EditPaintSheetProps) {
+  const { t } = useTranslation();
+  const controller = useModalController(onClosed);
+  const { isRunning, error, runAction } = useAsyncAction();
+  const { data: libraryPaints } = useListPaintsQuery({ searchText: '', sortOrder: 'usage' });
+  const [updatePaint] = useUpdatePaintMutation();
+  const [mergePaints] = useMergePaintsMutation();
+  const [input, setInput] = useState(() => createPaintInput(paint));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [mergeTarget, setMergeTarget] = useState<Paint | null>(null);
+
+  async function savePaint() {
+    // The keyboard could cover a field's error message or the merge dialog.
+    Keyboard.dismiss();
+    setIsSubmitted(true);
+    const values = parsePaintInput(input);
+    if (!values) return;
+    const result = await updatePaint({ id: paint.id, ...values }).unwrap();
+    if (result.status === 'duplicate') return setMergeTarget(result.existingPaint);
+    onSaved(paint.id);
+    controller.closeModal();
+  }
+
+  async function mergeIntoPaint(targetId: string) {
+    await mergePaints({ sourceId: paint.id, targetId }).unwrap();
+    onSaved(targetId);
+  }
+
+  return (
+    <BottomSheet
+      controller={controller}
+      title={t('paints.edit.title')}
+      hasUnsavedChanges={!dequal(input, createPaintInput(paint))}
+      footer={
+        <>
+          <WriteErrorNotice error={error} />
+          <Button label={t('common.save')} isBusy={isRunning} onPress={() => runAction(savePaint)} />
+        </>
+      }
+    >
+      <PaintFields
+        hasLinkField
+        input={input}
+        libraryPaints={libraryPaints}
+        isSubmitted={isSubmitted}
+        isLinkAutoFocused={isLinkAutoFocused}
+        onChange={setInput}
+      />
+      {mergeTarget && (
+        <ConfirmDialog
+          title={t('paints.edit.mergeTitle')}
+          message={t('paints.edit.mergeMessage', {
+            colorName: mergeTarget.colorName,
+            brand: mergeTarget.brand,
+          })}
+          confirmLabel={t('paints.edit.merge')}
+          cancelLabel={t('common.keepEditing')}
+          runWrite={() => mergeIntoPaint(mergeTarget.id)}
+          onConfirmed={controller.closeModal}
+          onClosed={() => setMergeTarget(null)}
+        />
+      )}
+    </BottomSheet>
+  );
+}

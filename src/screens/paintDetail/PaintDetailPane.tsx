@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { IconButton } from '../../components/IconButton';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import type { PaintDetail } from '../../database/paintRepository';
+import { useGetPaintQuery } from '../../store/paintApi';
+import { CONTROL_HEIGHT, radii, spacing } from '../../theme/layout';
+import type { PaintAction } from './PaintActionModal';
+import { PaintOverview } from './PaintOverview';
+import { PaintPourGrid } from './PaintPourGrid';
+import { SwatchBanner, SwatchBar, SwatchCard } from './SwatchHeader';
+
+type PaintDetailPaneProps = {
+  /** Must also be the `key` of the pane. */
+  paintId: string;
+  onAction: (action: PaintAction) => void;
+  /** Omitted in a split view. */
+  onBack?: () => void;
+};
+
+export function PaintDetailPane({ paintId, onAction, onBack }: PaintDetailPaneProps) {
+  const { t } = useTranslation();
+  const { data, isError, refetch } = useGetPaintQuery(paintId);
+  // Keeps a deleted paint visible while its dialog and screen close.
+  const [paintToDelete, setPaintToDelete] = useState<PaintDetail>();
+  const paint = data ?? paintToDelete;
+  const Swatch = onBack ? SwatchBanner : SwatchCard;
+
+  function startAction(kind: PaintAction['kind']) {
+    if (kind === 'delete') setPaintToDelete(paint);
+    if (paint) onAction({ kind, paint });
+  }
+
+  function renderContent() {
+    if (isError) return <ErrorState title={t('paints.detail.loadFailed')} onRetry={refetch} />;
+    if (data === undefined) return <PaintDetailSkeleton />;
+    if (!paint) {
+      return (
+        <EmptyState
+          icon="palette-outline"
+          title={t('paints.detail.missingTitle')}
+          message={t('paints.detail.missingMessage')}
+        />
+      );
+    }
+    const header = (
+      <>
+        <Swatch hex={paint.swatchHex} onEdit={() => startAction('edit')} />
+        <PaintOverview
+          paint={paint}
+          onAddLink={() => startAction('addLink')}
+          onDelete={() => startAction('delete')}
+        />
+      </>
+    );
+    return <PaintPourGrid paint={paint} header={header} />;
+  }
+
+  return (
+    <>
+      {onBack && (
+        <SwatchBar hex={paint?.swatchHex ?? null}>
+          <IconButton icon="arrow-left" variant="overlay" label={t('common.back')} onPress={() => onBack()} />
+          {paint && (
+            <IconButton
+              icon="pencil-outline"
+              variant="overlay"
+              label={t('common.edit')}
+              onPress={() => startAction('edit')}
+            />
+          )}
+        </SwatchBar>
+      )}
+      {renderContent()}
+    </>
+  );
+}
+
+function PaintDetailSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={124} borderRadius={0} />
+      <View style={styles.skeletonBody}>
+        <SkeletonBlock width="60%" height={32} />
+        <SkeletonBlock width="40%" height={18} />
+        <SkeletonBlock height={CONTROL_HEIGHT} borderRadius={radii.full} />
+      </View>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletonBody: { gap: spacing.large, paddingHorizontal: spacing.screen, paddingTop: spacing.small },
+});

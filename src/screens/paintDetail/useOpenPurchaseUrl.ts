@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '../../components/ToastProvider';
+import { useServices } from '../../services/platformContext';
+import { isWebUrl } from '../../utils/links';
+
+/** Returns a function that opens a web URL in the browser. Any other URL, or a failure, displays a toast. */
+export function useOpenPurchaseUrl(): (url: string) => void {
+  const { t } = useTranslation();
+  const { linking } = useServices();
+  const showToast = useShowToast();
+  return useCallback(
+    url => {
+      const showFailure = () => showToast({ tone: 'error', message: t('paints.linkFailed') });
+      if (isWebUrl(url)) linking.openUrl(url).catch(showFailure);
+      else showFailure();
+    },
+    [linking, showToast, t],
+  );
+}
