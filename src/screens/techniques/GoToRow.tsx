@@ -1,0 +1,45 @@
+import { CardSegment } from '../../components/CardSegment';
+import { GoToButton } from '../../components/GoToButton';
+import { Icon } from '../../components/Icon';
+import { useReorderActions } from '../../components/useReorderActions';
+import type { TechniqueSummary } from '../../models/technique';
+import { TechniqueRow } from './TechniqueRow';
+
+const DRAG_DELAY_MS = 250;
+
+type GoToRowProps = {
+  technique: TechniqueSummary;
+  isFirst: boolean;
+  isLast: boolean;
+  isDragged: boolean;
+  onDragStart: () => void;
+  onMove: (offset: -1 | 1) => void;
+  onOpenMenu: () => void;
+  onToggleGoTo: () => void;
+};
+
+export function GoToRow({
+  technique,
+  isFirst,
+  isLast,
+  isDragged,
+  onDragStart,
+  onMove,
+  onOpenMenu,
+  onToggleGoTo,
+}: GoToRowProps) {
+  const reorderActions = useReorderActions(onMove);
+  return (
+    <CardSegment isFirst={isFirst || isDragged} isLast={isLast || isDragged}>
+      <TechniqueRow
+        technique={technique}
+        trailing={<Icon name="drag-horizontal-variant" />}
+        accessory={<GoToButton technique={technique} onPress={onToggleGoTo} />}
+        delayLongPress={DRAG_DELAY_MS}
+        onPress={onOpenMenu}
+        onLongPress={onDragStart}
+        {...reorderActions}
+      />
+    </CardSegment>
+  );
+}
