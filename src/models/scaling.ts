@@ -3,6 +3,9 @@ import { MAX_AMOUNT, type AmountUnit, type Recipe, type RecipeLine } from './rec
 import type { Surface } from './surface';
 import { getSurfaceArea } from './surfaceArea';
 
+/** Fluid ounces appear only in estimates, and are never stored in a recipe. */
+export type MeasureUnit = AmountUnit | 'flOz';
+
 const SCALE_FACTOR_PRECISION = 12;
 
 /**
@@ -20,7 +23,7 @@ export function getScaleFactor(source: Surface, target: Surface): number | null 
 }
 
 /** Rounds `amount` to a step that can be measured in `unit`, and never to 0. */
-export function roundAmount(amount: number, unit: AmountUnit | 'flOz'): number {
+export function roundAmount(amount: number, unit: MeasureUnit): number {
   if (unit === 'g' || unit === 'ml') return roundAboveZero(amount, amount < 10 ? 1 : 0);
   return roundAboveZero(amount, unit === 'drops' ? 0 : 2);
 }

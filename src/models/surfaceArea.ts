@@ -1,12 +1,8 @@
-import { CENTIMETERS_PER_INCH, type LengthUnit, type Surface, type SurfaceShape } from './surface';
+import { CENTIMETERS_PER_INCH, type LengthUnit, type Surface } from './surface';
 
 export type FaceSize = { width: number; height: number };
 
 const CENTIMETERS_PER_UNIT: Record<LengthUnit, number> = { in: CENTIMETERS_PER_INCH, cm: 1 };
-
-export function isElliptical(shape: SurfaceShape): boolean {
-  return shape === 'circle' || shape === 'oval';
-}
 
 /** Returns the bounding box of the face in centimeters, or null if a length is missing. */
 export function getFaceSize(surface: Surface): FaceSize | null {
@@ -27,7 +23,7 @@ export function getSurfaceArea(surface: Surface): number | null {
   const size = getFaceSize(surface);
   if (!size || surface.shape === 'other') return null;
   const depth = (surface.depth ?? 0) * CENTIMETERS_PER_UNIT[surface.unit];
-  return isElliptical(surface.shape)
+  return surface.shape === 'circle' || surface.shape === 'oval'
     ? (Math.PI / 4) * size.width * size.height + getEllipsePerimeter(size) * depth
     : size.width * size.height + 2 * (size.width + size.height) * depth;
 }

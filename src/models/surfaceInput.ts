@@ -81,14 +81,26 @@ export function setShape(input: SurfaceInput, shape: SurfaceShape): SurfaceInput
   return { ...input, shape, width: side, height: side };
 }
 
-/** Returns null if a visible length is invalid. Lengths that the shape hides become null. */
-export function parseSurfaceInput(input: SurfaceInput, decimalSeparator: DecimalSeparator): Surface | null {
+/** A blank length is valid and has the value null. */
+export function parseLength(input: SurfaceInput, dimension: Dimension, decimalSeparator: DecimalSeparator) {
+  const text = getLengthText(input, dimension, decimalSeparator);
+  return parseOptionalQuantity(text, decimalSeparator, MAX_LENGTH[input.unit]);
+}
+
+/** Lengths that are invalid, or that the shape hides, become null. */
+export function parseValidLengths(input: SurfaceInput, decimalSeparator: DecimalSeparator): Surface {
   const surface = { ...createEmptySurface(input.unit), type: input.type, shape: input.shape };
   for (const dimension of getShapeDimensions(input.shape)) {
-    const text = getLengthText(input, dimension, decimalSeparator);
-    const result = parseOptionalQuantity(text, decimalSeparator, MAX_LENGTH[input.unit]);
-    if (!result.isValid) return null;
-    surface[dimension] = result.value;
+    const result = parseLength(input, dimension, decimalSeparator);
+    if (result.isValid) surface[dimension] = result.value;
   }
   return surface;
+}
+
+/** Returns null if a visible length is invalid. Lengths that the shape hides become null. */
+export function parseSurfaceInput(input: SurfaceInput, decimalSeparator: DecimalSeparator): Surface | null {
+  const isValid = getShapeDimensions(input.shape).every(
+    dimension => parseLength(input, dimension, decimalSeparator).isValid,
+  );
+  return isValid ? parseValidLengths(input, decimalSeparator) : null;
 }

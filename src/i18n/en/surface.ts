@@ -1,1 +1,16 @@
-export const surface = {} as const;
+export const surface = {
+  title: 'Surface',
+  unit: 'Units',
+  type: 'Type',
+  shape: 'Shape',
+  size: 'Size',
+  dimensions: { width: 'Width', height: 'Height', diameter: 'Diameter', depth: 'Depth' },
+  lengthError: '{{dimension}}: {{message}}',
+  commonSize: '{{width}} × {{height}}',
+  commonDiameter: '{{diameter}} {{unit}}',
+  noSize: 'No size',
+  estimate: 'Takes about {{amount}} of mixed paint',
+  estimateWithSides: 'Takes about {{amount}} of mixed paint, sides included',
+  estimateNeedsSize: 'Enter the full size to see how much paint it takes',
+  estimateNeedsShape: 'There’s no paint estimate for this shape',
+} as const;

@@ -1,3 +1,60 @@
-export function PourAgainScreen() {
-  return null;
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { getRepeatTitle } from '../../models/repeatTitle';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useGetPourQuery, useListAttemptsQuery } from '../../store/pourApi';
+import { radii } from '../../theme/layout';
+import { RepeatForm } from './RepeatForm';
+
+export function PourAgainScreen({ navigation, route }: RootScreenProps<'PourAgain'>) {
+  const { t } = useTranslation();
+  const pourQuery = useGetPourQuery(route.params.pourId);
+  const pour = pourQuery.data;
+  const attemptsQuery = useListAttemptsQuery(pour?.attemptGroupId ?? skipToken);
+
+  function renderContent() {
+    const failedQuery = [pourQuery, attemptsQuery].find(query => query.isError);
+    if (failedQuery) return <ErrorState title={t('repeat.loadError')} onRetry={failedQuery.refetch} />;
+    if (pour === null) {
+      return (
+        <EmptyState
+          icon="water-off-outline"
+          title={t('repeat.missingTitle')}
+          message={t('repeat.missingMessage')}
+        >
+          <Button label={t('common.back')} onPress={navigation.goBack} />
+        </EmptyState>
+      );
+    }
+    if (!pour || !attemptsQuery.data) return <RepeatSkeleton />;
+    return <RepeatForm pour={pour} repeatTitle={getRepeatTitle(pour, attemptsQuery.data)} />;
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('repeat.title')} exitAction="close" onExit={navigation.goBack} />
+      {renderContent()}
+    </Screen>
+  );
+}
+
+function RepeatSkeleton() {
+  return (
+    <ScrollContent>
+      <Skeleton>
+        <SkeletonBlock height={172} borderRadius={radii.card} />
+        <SkeletonBlock width="20%" height={16} />
+        <SkeletonBlock height={36} borderRadius={radii.full} />
+        <SkeletonBlock width="25%" height={16} />
+        <SkeletonBlock height={220} borderRadius={radii.card} />
+      </Skeleton>
+    </ScrollContent>
+  );
 }

@@ -1,0 +1,29 @@
+import { CommonActions } from '@react-navigation/native';
+import type { RepeatValues } from '../models/draft';
+import { startRepeatDraft } from '../store/draftThunks';
+import { useAppDispatch } from '../store/hooks';
+import { closeMixing } from '../store/mixingSlice';
+import { useAppNavigation } from './routes';
+
+// Includes the wizard, so that a second press cannot add a second one.
+const REPLACED_ROUTE_NAMES = ['PourAgain', 'MixingGuide', 'PourWizard'];
+
+/** Returns a function that replaces Pour again and the mixing guide with the wizard for a repeat. */
+export function useRepeatWizard() {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+
+  return function openRepeatWizard(values: RepeatValues) {
+    // In this order, the draft is stored before the mixing session is removed.
+    dispatch(startRepeatDraft(values));
+    dispatch(closeMixing());
+    const routes = navigation.getState().routes.filter(route => !REPLACED_ROUTE_NAMES.includes(route.name));
+    navigation.dispatch(
+      CommonActions.reset({
+        ...navigation.getState(),
+        index: routes.length,
+        routes: [...routes, { key: 'repeat-wizard', name: 'PourWizard' }],
+      }),
+    );
+  };
+}

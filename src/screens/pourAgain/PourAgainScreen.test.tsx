@@ -1,0 +1,187 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildNonPaintLine,
+  buildPaint,
+  buildPaintLine,
+  buildPhoto,
+  buildPour,
+  buildSale,
+  buildSurface,
+  buildTag,
+} from '../../../dev/testing/builders';
+import { createTestServices } from '../../../dev/testing/createTestServices';
+import {
+  enterText,
+  launchApp,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../../../dev/testing/renderApp';
+import { openWizardAtStep } from '../../../dev/testing/wizardSteps';
+import { readLogbook } from '../../database/logbookRepository';
+import { toDateString } from '../../utils/dates';
+
+const BLUE = buildPaintLine({ paint: buildPaint({ colorName: 'Blue' }), amount: 200, amountUnit: 'g' });
+const GOLD = buildPaintLine({ paint: buildPaint({ colorName: 'Gold' }), amount: 10, amountUnit: 'g' });
+const FLOETROL = buildNonPaintLine({ amount: 2, amountUnit: 'parts', isPerCup: true });
+
+async function openPourAgain(overrides) {
+  const pour = buildPour({
+    id: 'original',
+    title: 'Reef',
+    pourDate: '2026-03-01',
+    surface: buildSurface({ width: 10, height: 20 }),
+    recipe: { lines: [BLUE, GOLD, FLOETROL], mixes: [] },
+    ...overrides,
+  });
+  const services = await renderApp({ pours: [pour] });
+  await pressButton(/^Reef/);
+  await pressButton('Pour again');
+  return services;
+}
+
+async function checkFirstPaint() {
+  await pressButton('Start mixing');
+  await pressControl('checkbox', /^Blue/);
+}
+
+async function saveRepeat(services) {
+  await pressButton('Next');
+  await pressButton('3 stars');
+  await pressButton('Save');
+  const { pours } = await readLogbook(services.database);
+  return pours.find(pour => pour.id !== 'original');
+}
+
+describe('the Surface step', () => {
+  it('converts the size and the estimate to the selected unit', async () => {
+    await renderApp();
+    await openWizardAtStep('surface');
+    await pressButton('8 × 10');
+    await pressControl('radio', 'cm');
+
+    expect(screen.getByLabelText('Height')).toHaveDisplayValue('25.4');
+    expect(screen.getByText('Takes about 95 ml of mixed paint')).toBeOnTheScreen();
+  });
+});
+
+describe('Pour again', () => {
+  it('saves a scaled repeat without the photos, notes and sale of the original', async () => {
+    const tags = [buildTag()];
+    const services = await openPourAgain({ tags, photos: [buildPhoto()], notes: 'Thin', sale: buildSale() });
+    await pressButton('16 × 20');
+    await pressButton('Log it now');
+
+    expect(await saveRepeat(services)).toMatchObject({
+      attemptGroupId: 'original',
+      title: 'Reef 2',
+      pourDate: toDateString(services.clock.getTimestamp()),
+      techniqueId: 'dutch-pour',
+      surface: { width: 16, height: 20 },
+      recipe: { lines: [{ amount: 320 }, { amount: 16 }, { amount: 2 }] },
+      tags,
+      photos: [],
+      notes: '',
+      sale: null,
+    });
+  });
+
+  it('scales by a multiplier when the pour has no size', async () => {
+    await openPourAgain({ surface: buildSurface({ width: null, height: null }) });
+    await enterText('Multiply the recipe by', '1,5');
+
+    expect(screen.getByText('300 g')).toBeOnTheScreen();
+  });
+
+  it('refuses an invalid length', async () => {
+    await openPourAgain();
+    await pressButton('Other size');
+    await enterText('Width', '501');
+
+    expect(screen.getByText('Width: Enter 500 or less.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start mixing' })).toBeDisabled();
+  });
+
+  it('refuses a size at which an amount could not be saved', async () => {
+    await openPourAgain({ surface: buildSurface({ shape: 'square', width: 10, height: 10 }) });
+    await pressButton('Other size');
+    await enterText('Width', '300');
+
+    expect(screen.getByText(/^Blue would be 180,000 g/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Log it now' })).toBeDisabled();
+  });
+
+  it('repeats a pour that has no recipe', async () => {
+    const services = await openPourAgain({ recipe: { lines: [], mixes: [] } });
+    await pressButton('Log it now');
+
+    expect(await saveRepeat(services)).toMatchObject({ title: 'Reef 2' });
+  });
+});
+
+describe('the mixing guide', () => {
+  it('saves parts after displaying them as an estimate', async () => {
+    const lines = [{ ...BLUE, amount: 1, amountUnit: 'parts' }];
+    const services = await openPourAgain({ recipe: { lines, mixes: [] } });
+    await checkFirstPaint();
+    expect(screen.getByText(/^These amounts are an estimate.* 8 fl oz/)).toBeOnTheScreen();
+    await pressButton('Log this pour');
+
+    expect((await saveRepeat(services)).recipe.lines).toMatchObject([{ amount: 1, amountUnit: 'parts' }]);
+  });
+
+  it('holds the wake lock only while it is open', async () => {
+    const services = await openPourAgain();
+    const releaseLock = jest.fn();
+    services.wakeLock.acquireLock = () => releaseLock;
+
+    await pressButton('Start mixing');
+    expect(releaseLock).not.toHaveBeenCalled();
+    await pressButton('Close');
+    expect(releaseLock).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['closing without progress', ['Close']],
+    ['confirming to stop', ['Next cup', 'Close', 'Stop mixing']],
+    ['finishing', ['Next cup', 'Log this pour']],
+  ])('ends the session after %s', async (_action, buttonNames) => {
+    const services = await openPourAgain();
+    await pressButton('Start mixing');
+    for (const name of buttonNames) await pressButton(name);
+
+    expect(screen.queryByText(/^Cup \d of 2$/, { includeHiddenElements: true })).toBeNull();
+    expect(await services.keyValueStorage.getItem('mixingSession')).toBeNull();
+  });
+
+  it('restores checkmarks after a restart', async () => {
+    const services = await openPourAgain();
+    await checkFirstPaint();
+    await restartApp(services);
+    await pressButton('Continue mixing');
+
+    expect(screen.getByRole('checkbox', { name: /^Blue/ })).toBeChecked();
+  });
+
+  it('offers to continue only after a recovered draft is closed', async () => {
+    const services = await openPourAgain({ recipe: { lines: [BLUE], mixes: [] } });
+    await pressButton('Start mixing');
+    const storedSession = await services.keyValueStorage.getItem('mixingSession');
+    await pressButton('Log this pour');
+    await services.keyValueStorage.setItem('mixingSession', storedSession);
+    await restartApp(services);
+
+    expect(screen.queryByText('Continue mixing?', { includeHiddenElements: true })).toBeNull();
+    await pressButton('Discard');
+    expect(screen.getByText('Continue mixing?')).toBeOnTheScreen();
+  });
+
+  it('does not prevent startup when the stored session is unreadable', async () => {
+    const services = await createTestServices();
+    await services.keyValueStorage.setItem('mixingSession', '{');
+    await launchApp(services);
+
+    expect(screen.getByRole('tab', { name: 'Gallery' })).toBeOnTheScreen();
+  });
+});
