@@ -1,0 +1,53 @@
+import type { Logbook } from '../logbook';
+import type { Pour } from '../pour';
+import { getPaintLines } from '../recipe';
+import type { RecordMerge } from './libraryMerge';
+import { getPhotoFileNames } from './photoFileNames';
+import type { RestorePlan } from './restorePlan';
+
+export type RestoreChanges = {
+  /** The records to insert or overwrite. */
+  records: Logbook;
+  /** The photos that the logbook references after the restore. */
+  referencedFileNames: Set<string>;
+  /** The photos that only the replaced pours referenced. */
+  removedFileNames: string[];
+};
+
+/** `replacedPourIds` identifies the conflicts for which the user selected the backup's version. */
+export function getRestoreChanges(plan: RestorePlan, replacedPourIds: ReadonlySet<string>): RestoreChanges {
+  const isReplaced = (pour: Pour) => replacedPourIds.has(pour.id);
+  const conflictingPours = plan.conflicts.map(conflict => conflict.backupPour);
+  const declinedPours = conflictingPours.filter(pour => !isReplaced(pour));
+  const pours = [...plan.newPours, ...conflictingPours.filter(isReplaced)];
+
+  /** A record that only declined pours use was merged or deleted locally, so it is not added again. */
+  function selectRecords<Item extends { id: string }>(
+    { addedRecords, updatedRecords }: RecordMerge<Item>,
+    getReferencedIds: (pour: Pour) => string[],
+  ): Item[] {
+    const requiredIds = new Set(pours.flatMap(getReferencedIds));
+    const declinedIds = new Set(declinedPours.flatMap(getReferencedIds));
+    return [
+      ...updatedRecords,
+      ...addedRecords.filter(({ id }) => requiredIds.has(id) || !declinedIds.has(id)),
+    ];
+  }
+
+  const { techniques, paints, tags } = plan.library;
+  const referencedFileNames = getPhotoFileNames([
+    ...plan.localPours.filter(pour => !isReplaced(pour)),
+    ...pours,
+  ]);
+  const replacedFileNames = getPhotoFileNames(plan.localPours.filter(isReplaced));
+  return {
+    records: {
+      techniques: selectRecords(techniques, pour => [pour.techniqueId]),
+      paints: selectRecords(paints, pour => getPaintLines(pour.recipe.lines).map(line => line.paint.id)),
+      tags: selectRecords(tags, pour => pour.tags.map(tag => tag.id)),
+      pours,
+    },
+    referencedFileNames,
+    removedFileNames: [...replacedFileNames].filter(fileName => !referencedFileNames.has(fileName)),
+  };
+}

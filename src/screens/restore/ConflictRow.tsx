@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PourCover } from '../../components/PourCover';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { getPhotoFileNames } from '../../models/backup/photoFileNames';
+import type { PourConflict } from '../../models/backup/restorePlan';
+import { getCover } from '../../models/pour';
+import { radii, spacing } from '../../theme/layout';
+
+const VERSIONS = ['local', 'backup'] as const;
+
+type ConflictRowProps = {
+  conflict: PourConflict;
+  isReplaced: boolean;
+  onChange: (isReplaced: boolean) => void;
+};
+
+export function ConflictRow({ conflict, isReplaced, onChange }: ConflictRowProps) {
+  const { t } = useTranslation();
+  const { localPour, backupPour, differingFields } = conflict;
+  const backupFileNames = getPhotoFileNames([backupPour]);
+  const removedPhotoCount = localPour.photos.filter(photo => !backupFileNames.has(photo.fileName)).length;
+  const fields = differingFields.map(field => t(`backup.conflicts.fields.${field}`)).join(', ');
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <PourCover cover={getCover(localPour)} style={styles.cover} />
+        <View style={styles.labels}>
+          <AppText variant="cardTitle">{localPour.title}</AppText>
+          {backupPour.title !== localPour.title && (
+            <AppText variant="secondary">
+              {t('backup.conflicts.backupTitle', { title: backupPour.title })}
+            </AppText>
+          )}
+          <AppText variant="secondary" color="onSurfaceVariant">
+            {t('backup.conflicts.differences', { fields })}
+          </AppText>
+          {backupPour.updatedAt > localPour.updatedAt && (
+            <AppText variant="secondaryMedium" color="primary">
+              {t('backup.conflicts.backupIsNewer')}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <SegmentedControl
+        label={t('backup.conflicts.choiceLabel', { title: localPour.title })}
+        values={VERSIONS}
+        selectedValue={isReplaced ? 'backup' : 'local'}
+        getLabel={version => t(`backup.conflicts.choices.${version}`)}
+        onChange={version => onChange(version === 'backup')}
+      />
+      {isReplaced && removedPhotoCount > 0 && (
+        <AppText variant="secondary" color="error">
+          {t('backup.conflicts.removedPhotos', { count: removedPhotoCount })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.medium, padding: 14 },
+  summary: { flexDirection: 'row', gap: spacing.medium },
+  cover: { width: 60, height: 60, borderRadius: radii.small },
+  labels: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { IconCircle } from '../../components/IconCircle';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useFormatters } from '../../i18n/I18nProvider';
+import { toDateString } from '../../utils/dates';
+import { hasAdditions, type RestorePreview } from '../../workflows/backup/previewRestore';
+import { RestoreCountList } from './RestoreCountList';
+
+export function PreviewSummary({ preview }: { preview: RestorePreview }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const title = t('backup.restore.backupDate', { date: formatDate(toDateString(preview.createdAt)) });
+  useAnnouncement(title);
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          title={title}
+          subtitle={t('common.pourCount', { count: preview.backupPourCount })}
+          leading={<IconCircle icon="folder-zip-outline" tone="info" />}
+        />
+      </ListGroup>
+      {hasAdditions(preview.counts) && (
+        <Section title={t('backup.restore.additions')}>
+          <RestoreCountList counts={preview.counts} />
+        </Section>
+      )}
+      {preview.plan.localPours.length === 0 && (
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {t('backup.restore.settingsNote')}
+        </AppText>
+      )}
+    </>
+  );
+}
