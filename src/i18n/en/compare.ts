@@ -1,1 +1,22 @@
-export const compare = {} as const;
+export const compare = {
+  title: 'Compare',
+  loadError: 'We couldn’t load these attempts',
+  chooseAttempt: 'Choose an attempt',
+  replaceAttempt: 'Swap {{title}} for another attempt',
+  changes: 'What changed',
+  noChanges: 'Nothing changed',
+  noChangesHint: 'Same recipe, technique and surface.',
+  similarities: 'The same in both',
+  scaledHint: 'Amounts from “{{title}}” are scaled × {{scaleFactor}} to match.',
+  changeLabel: 'from {{earlier}} to {{later}}',
+  none: 'none',
+  properties: { technique: 'Technique', surfaceType: 'Surface', size: 'Size' },
+  batchSize: 'Batch size',
+  multiplier: '× {{scaleFactor}}',
+  mixName: 'Mix name',
+  pouringOrder: 'Pouring order',
+  inMix: 'In {{name}}',
+  outsideMix: 'On its own',
+  groupChange: '{{later}} (was: {{earlier}})',
+  otherShape: 'Other shape',
+} as const;

@@ -1,1 +1,27 @@
-export const sale = {} as const;
+export const sale = {
+  title: 'Sale',
+  soldTo: 'Sold to {{buyerName}}',
+  markSold: 'Mark sold',
+  edit: 'Edit sale',
+  save: 'Save sale',
+  buyerName: 'Buyer’s name',
+  buyerNameRequired: 'Enter the buyer’s name.',
+  buyerContact: 'Contact (optional)',
+  buyerContactPlaceholder: 'Phone, email or handle',
+  price: 'Price',
+  priceErrors: {
+    required: 'Enter a price, or 0 for a gift.',
+    currencyMismatch: 'That doesn’t look like {{currency}}. Change the currency, or enter just the number.',
+    tooManyDecimals_zero: '{{currency}} prices have no decimals.',
+    tooManyDecimals_other: '{{currency}} prices have at most {{count}} decimals.',
+  },
+  date: 'Sale date',
+  dateErrors: {
+    beforePour: 'A sale can’t be before the pour, on {{pourDate}}.',
+    inFuture: 'A sale can’t be in the future.',
+  },
+  markAvailable: 'Mark available',
+  markAvailableTitle: 'Mark as available?',
+  markAvailableMessage: 'The buyer, price and date of this sale will be deleted.',
+  keepSale: 'Keep sale',
+} as const;

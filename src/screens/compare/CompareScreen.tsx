@@ -1,3 +1,99 @@
-export function CompareScreen() {
-  return null;
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ErrorState } from '../../components/ErrorState';
+import { MissingPourState } from '../../components/MissingPourState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { ListSkeleton, SkeletonBlock } from '../../components/Skeleton';
+import { compareAttempts } from '../../models/comparison/compareAttempts';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
+import { useGetPourQuery, useListAttemptPoursQuery, useListAttemptsQuery } from '../../store/pourApi';
+import { radii, spacing } from '../../theme/layout';
+import { AttemptCard } from './AttemptCard';
+import { ChangesSection } from './ChangesSection';
+import { SimilaritiesSection } from './SimilaritiesSection';
+
+export function CompareScreen(props: RootScreenProps<'Compare'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('compare.title')} onExit={props.navigation.goBack} />
+      <CompareContent {...props} />
+    </Screen>
+  );
 }
+
+function useAttempts(earlierPourId: string, laterPourId: string) {
+  const earlierQuery = useGetPourQuery(earlierPourId);
+  const laterQuery = useGetPourQuery(laterPourId);
+  const attemptGroupId = laterQuery.data?.attemptGroupId ?? skipToken;
+  const poursQuery = useListAttemptPoursQuery(attemptGroupId);
+  const summariesQuery = useListAttemptsQuery(attemptGroupId);
+  const failedQueries = [earlierQuery, laterQuery, poursQuery, summariesQuery].filter(query => query.isError);
+  return {
+    earlier: earlierQuery.data,
+    later: laterQuery.data,
+    attempts: poursQuery.data,
+    summaries: summariesQuery.data ?? [],
+    isError: failedQueries.length > 0,
+    refetch: () => failedQueries.forEach(query => query.refetch()),
+  };
+}
+
+function CompareContent({ navigation, route }: RootScreenProps<'Compare'>) {
+  const { t } = useTranslation();
+  const { openFilteredGallery } = useLogbookNavigation();
+  const { earlierPourId, laterPourId } = route.params;
+  const { earlier, later, attempts, summaries, isError, refetch } = useAttempts(earlierPourId, laterPourId);
+
+  if (isError) return <ErrorState title={t('compare.loadError')} onRetry={refetch} />;
+  if (earlier === null || later === null)
+    return <MissingPourState onOpenGallery={() => openFilteredGallery({})} />;
+  if (!earlier || !later || !attempts) return <CompareSkeleton />;
+
+  function selectAttempts(pourIds: string[]) {
+    const [first, second] = summaries.filter(summary => pourIds.includes(summary.id));
+    if (first && second) navigation.setParams({ earlierPourId: first.id, laterPourId: second.id });
+  }
+
+  const comparison = compareAttempts(earlier, later, attempts);
+  const otherAttempts = summaries.filter(({ id }) => id !== earlierPourId && id !== laterPourId);
+  return (
+    <ScrollContent contentContainerStyle={styles.content}>
+      <View style={styles.cards}>
+        <AttemptCard
+          pour={earlier}
+          otherAttempts={otherAttempts}
+          onSelect={id => selectAttempts([id, laterPourId])}
+        />
+        <AttemptCard
+          pour={later}
+          otherAttempts={otherAttempts}
+          onSelect={id => selectAttempts([earlierPourId, id])}
+        />
+      </View>
+      <ChangesSection comparison={comparison} earlier={earlier} later={later} />
+      <SimilaritiesSection comparison={comparison} pour={later} />
+    </ScrollContent>
+  );
+}
+
+function CompareSkeleton() {
+  return (
+    <ScrollContent contentContainerStyle={styles.content}>
+      <View style={styles.cards}>
+        <SkeletonBlock flex={1} aspectRatio={4 / 5} borderRadius={radii.photo} />
+        <SkeletonBlock flex={1} aspectRatio={4 / 5} borderRadius={radii.photo} />
+      </View>
+      <ListSkeleton rowCount={3} />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.extraLarge },
+  cards: { flexDirection: 'row', gap: spacing.medium },
+});

@@ -1,3 +1,38 @@
-export function SharePourScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../components/ErrorState';
+import { MissingPourState } from '../../components/MissingPourState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
+import { useGetPourQuery } from '../../store/pourApi';
+import { SharePreview } from './SharePreview';
+
+export function SharePourScreen({ navigation, route }: RootScreenProps<'SharePour'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('share.title')} exitAction="close" onExit={navigation.goBack} />
+      <ShareContent pourId={route.params.pourId} />
+    </Screen>
+  );
+}
+
+function ShareContent({ pourId }: { pourId: string }) {
+  const { t } = useTranslation();
+  const { openFilteredGallery } = useLogbookNavigation();
+  const { data: pour, isError, refetch } = useGetPourQuery(pourId);
+
+  if (isError) return <ErrorState title={t('detail.loadError')} onRetry={refetch} />;
+  if (pour === null) return <MissingPourState onOpenGallery={() => openFilteredGallery({})} />;
+  if (pour) return <SharePreview pour={pour} />;
+  return (
+    <ScrollContent>
+      <Skeleton>
+        <SkeletonBlock aspectRatio={4 / 5} />
+      </Skeleton>
+    </ScrollContent>
+  );
 }

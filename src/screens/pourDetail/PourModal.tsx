@@ -1,0 +1,100 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
+import type { Pour } from '../../models/pour';
+import { useAppNavigation } from '../../navigation/routes';
+import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
+import { useAppDispatch } from '../../store/hooks';
+import { useDeletePourMutation, useDeleteSaleMutation } from '../../store/pourApi';
+import { setSelectedPourId } from '../../store/selectionSlice';
+import { SaleSheet } from './SaleSheet';
+
+export type PourModalName = 'menu' | 'sale' | 'markAvailable' | 'delete';
+
+type PourModalProps = {
+  name: PourModalName;
+  pour: Pour;
+  onOpenModal: (name: PourModalName) => void;
+  onDeleted: () => void;
+  onClosed: () => void;
+};
+
+function PourMenu({ pour, onOpenModal, onClosed }: PourModalProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { openEditWizard } = useLogbookNavigation();
+  const saleItems: MenuItem[] = [
+    { label: t('sale.markAvailable'), icon: 'tag-off-outline', onSelect: () => onOpenModal('markAvailable') },
+  ];
+  const items: MenuItem[] = [
+    { label: t('detail.editBasics'), icon: 'pencil-outline', onSelect: () => openEditWizard(pour, 'basics') },
+    { label: t('detail.editTechnique'), icon: 'waves', onSelect: () => openEditWizard(pour, 'technique') },
+    {
+      label: t('share.title'),
+      icon: 'export-variant',
+      onSelect: () => navigation.navigate('SharePour', { pourId: pour.id }),
+    },
+    ...(pour.sale ? saleItems : []),
+    {
+      label: t('common.delete'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onSelect: () => onOpenModal('delete'),
+    },
+  ];
+  return <MenuSheet title={pour.title} items={items} onClosed={onClosed} />;
+}
+
+function MarkAvailableDialog({ pour, onClosed }: PourModalProps) {
+  const { t } = useTranslation();
+  const [deleteSale] = useDeleteSaleMutation();
+  return (
+    <ConfirmDialog
+      isDestructive
+      title={t('sale.markAvailableTitle')}
+      message={t('sale.markAvailableMessage')}
+      cancelLabel={t('sale.keepSale')}
+      confirmLabel={t('sale.markAvailable')}
+      runWrite={() => deleteSale(pour.id).unwrap()}
+      onClosed={onClosed}
+    />
+  );
+}
+
+function DeletePourDialog({ pour, onDeleted, onClosed }: PourModalProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [deletePour, { isSuccess: isDeleted }] = useDeletePourMutation();
+
+  useEffect(() => {
+    if (!isDeleted) return;
+    // Not in onDeleted: deleting the last pour removes the pane, and this dialog with it, before it closes.
+    return () => void dispatch(setSelectedPourId(null));
+  }, [dispatch, isDeleted]);
+
+  return (
+    <ConfirmDialog
+      isDestructive
+      title={t('detail.deleteTitle')}
+      message={t(pour.sale ? 'detail.deleteSoldMessage' : 'detail.deleteMessage', { title: pour.title })}
+      confirmLabel={t('common.delete')}
+      runWrite={() => deletePour(pour.id).unwrap()}
+      onConfirmed={onDeleted}
+      onClosed={onClosed}
+    />
+  );
+}
+
+const MODAL_COMPONENTS = {
+  menu: PourMenu,
+  sale: SaleSheet,
+  markAvailable: MarkAvailableDialog,
+  delete: DeletePourDialog,
+};
+
+/** The sheet or dialog that `name` selects. */
+export function PourModal(props: PourModalProps) {
+  const ModalComponent = MODAL_COMPONENTS[props.name];
+  return <ModalComponent {...props} />;
+}
