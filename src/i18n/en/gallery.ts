@@ -26,7 +26,7 @@ export const gallery = {
   },
   filter: {
     title: 'Filter',
-    activeLabel: 'Filter, {{activeCount, number}} active',
+    activeLabel: 'Filter ({{activeCount, number}})',
     apply: 'Apply',
     reset: 'Reset',
     rating: 'Rating',

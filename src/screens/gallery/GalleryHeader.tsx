@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SearchField } from '../../components/SearchField';
 import { TitleRow } from '../../components/TitleRow';
-import type { GalleryQuery } from '../../models/galleryQuery';
-import { setSearchText, setSortOrder } from '../../store/gallerySlice';
+import type { GalleryQuery, PourFilters } from '../../models/galleryQuery';
+import { setFilters, setSearchText, setSortOrder } from '../../store/gallerySlice';
 import { useAppDispatch } from '../../store/hooks';
 import { useCountPoursQuery } from '../../store/pourApi';
 import { spacing } from '../../theme/layout';
+import { ActiveFilterChips } from './filter/ActiveFilterChips';
+import { FilterButton } from './filter/FilterButton';
 import { SortButton } from './SortButton';
 
 /** `totalCount` ignores the search and filters, and is undefined until it has loaded. */
@@ -16,6 +18,7 @@ type GalleryHeaderProps = { query: GalleryQuery; totalCount: number | undefined 
 export function GalleryHeader({ query, totalCount }: GalleryHeaderProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const applyFilters = (filters: PourFilters) => dispatch(setFilters(filters));
 
   if (totalCount === 0) {
     return (
@@ -38,7 +41,9 @@ export function GalleryHeader({ query, totalCount }: GalleryHeaderProps) {
           onChangeText={text => dispatch(setSearchText(text))}
           style={styles.searchField}
         />
+        <FilterButton filters={query.filters} onChange={applyFilters} />
       </View>
+      <ActiveFilterChips filters={query.filters} onChange={applyFilters} />
     </View>
   );
 }

@@ -2,9 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/ErrorState';
-import { Notice } from '../../components/Notice';
 import { PourCard } from '../../components/PourCard';
 import type { GalleryQuery } from '../../models/galleryQuery';
 import type { PourSummary } from '../../models/pour';
@@ -15,6 +13,7 @@ import { COLUMN_COUNT, gridStyles } from './gridLayout';
 import { GridSkeleton } from './GridSkeleton';
 import { LOG_POUR_BUTTON_INSET } from './LogPourButton';
 import { NoMatches } from './NoMatches';
+import { RetryNotice } from './RetryNotice';
 import { useRefetchLogbook } from './useRefetchLogbook';
 
 // By default FlashList anchors the first visible card, which hides a pour inserted above it.
@@ -49,11 +48,7 @@ export function PourGrid({ query, selectedPourId }: PourGridProps) {
     if (!isFetchNextPageError) return null;
     return (
       <View style={gridStyles.cell}>
-        <Notice
-          tone="error"
-          message={t('gallery.nextPageError')}
-          action={<Button variant="text" icon="refresh" label={t('common.retry')} onPress={fetchNextPage} />}
-        />
+        <RetryNotice message={t('gallery.nextPageError')} onRetry={fetchNextPage} />
       </View>
     );
   }

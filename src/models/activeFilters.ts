@@ -1,0 +1,40 @@
+import { toggleItem } from '../utils/arrays';
+import type { ColorFamily } from '../utils/colorFamilies';
+import type { DateRange, PourFilters } from './galleryQuery';
+
+/** One selected value of one filter category. */
+export type ActiveFilter =
+  | { category: 'rating'; value: number }
+  | { category: 'technique' | 'tag'; value: string }
+  | { category: 'color'; value: ColorFamily }
+  | { category: 'status'; value: PourFilters['status'] }
+  | { category: 'dateRange'; value: DateRange };
+
+export function listActiveFilters(filters: PourFilters): ActiveFilter[] {
+  const activeFilters: ActiveFilter[] = [];
+  for (const value of filters.ratings) activeFilters.push({ category: 'rating', value });
+  for (const value of filters.techniqueIds) activeFilters.push({ category: 'technique', value });
+  for (const value of filters.tagIds) activeFilters.push({ category: 'tag', value });
+  for (const value of filters.colorFamilies) activeFilters.push({ category: 'color', value });
+  if (filters.status !== 'all') activeFilters.push({ category: 'status', value: filters.status });
+  if (filters.dateRange) activeFilters.push({ category: 'dateRange', value: filters.dateRange });
+  return activeFilters;
+}
+
+/** The second parameter must be an item of `listActiveFilters(filters)`. */
+export function removeActiveFilter(filters: PourFilters, { category, value }: ActiveFilter): PourFilters {
+  switch (category) {
+    case 'rating':
+      return { ...filters, ratings: toggleItem(filters.ratings, value) };
+    case 'technique':
+      return { ...filters, techniqueIds: toggleItem(filters.techniqueIds, value) };
+    case 'tag':
+      return { ...filters, tagIds: toggleItem(filters.tagIds, value) };
+    case 'color':
+      return { ...filters, colorFamilies: toggleItem(filters.colorFamilies, value) };
+    case 'status':
+      return { ...filters, status: 'all' };
+    case 'dateRange':
+      return { ...filters, dateRange: null };
+  }
+}

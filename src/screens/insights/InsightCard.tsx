@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import type { IconName } from '../../components/Icon';
+import { IconCircle } from '../../components/IconCircle';
+import { spacing } from '../../theme/layout';
+
+type InsightCardProps = { title: string; subtitle?: string; children: ReactNode };
+
+export function InsightCard({ title, subtitle, children }: InsightCardProps) {
+  return (
+    <Card isPadded style={styles.card}>
+      <View>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary" color="onSurfaceVariant">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+/** Tells the user what a card needs in order to display more. */
+export function InsightHint({ icon, message }: { icon: IconName; message: string }) {
+  return (
+    <View style={styles.hint}>
+      <IconCircle icon={icon} />
+      <AppText variant="secondary" color="onSurfaceVariant" style={styles.hintMessage}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.medium },
+  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  hintMessage: { flex: 1 },
+});
