@@ -68,6 +68,18 @@ export function createFormatters(t: TFunction, languageTag: string) {
     return line.label || t(`terms.lineKinds.${line.kind}`);
   }
 
+  /** Returns the brand of a paint, or how a per-cup line applies. Returns null for any other line. */
+  function formatLineCaption(line: RecipeLine): string | null {
+    if (line.kind === 'paint') return line.paint.brand;
+    if (!line.isPerCup) return null;
+    return t(line.amountUnit === 'parts' && line.amount !== null ? 'terms.perPartPaint' : 'terms.inEachCup');
+  }
+
+  function formatDepth({ depth, unit }: Surface): string | null {
+    if (depth === null) return null;
+    return t('terms.sizes.depth', { length: formatNumber(depth), unit: t(`terms.lengthUnits.${unit}`) });
+  }
+
   /** Returns null if `surface` has no width, height or diameter. */
   function formatSize(surface: Surface): string | null {
     const unit = t(`terms.lengthUnits.${surface.unit}`);
@@ -104,6 +116,8 @@ export function createFormatters(t: TFunction, languageTag: string) {
     formatPrice,
     formatAmount,
     formatLineName,
+    formatLineCaption,
+    formatDepth,
     formatSize,
     formatTextError,
     formatWriteError,

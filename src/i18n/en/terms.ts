@@ -44,5 +44,6 @@ export const terms = {
     width: '{{length}} {{unit}} wide',
     height: '{{length}} {{unit}} tall',
     diameter: '{{length}} {{unit}} round',
+    depth: '{{length}} {{unit}} deep',
   },
 } as const;
