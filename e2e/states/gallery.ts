@@ -30,9 +30,10 @@ async function requestNextPage(page: Page, faultName: 'suspendReads' | 'rejectRe
 
 async function selectFilters(page: Page): Promise<void> {
   await pressButton(page, 'Filter');
+  await pressControl(page, 'checkbox', 'Blue');
   await pressButton(page, '4 stars');
   await pressButton(page, '5 stars');
-  await pressControl(page, 'checkbox', 'Blue');
+  await page.getByText('Rating', { exact: true }).scrollIntoViewIfNeeded();
 }
 
 export const GALLERY_STATES: ScreenState[] = [

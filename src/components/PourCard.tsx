@@ -45,7 +45,7 @@ export const PourCard = memo(function PourCard({ pour, isSelected, onPress }: Po
       >
         {pour.title}
       </AppText>
-      <View style={styles.footer}>
+      <View aria-hidden style={styles.footer}>
         <StarRating rating={pour.rating} />
         <View style={styles.swatches}>
           {pour.swatchHexes.slice(0, MAX_SWATCH_COUNT).map((hex, index) => (

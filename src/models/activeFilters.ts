@@ -1,6 +1,7 @@
 import { toggleItem } from '../utils/arrays';
 import type { ColorFamily } from '../utils/colorFamilies';
-import type { DateRange, PourFilters } from './galleryQuery';
+import { normalizeText } from '../utils/textNormalization';
+import type { DateRange, GalleryQuery, PourFilters } from './galleryQuery';
 
 /** One selected value of one filter category. */
 export type ActiveFilter =
@@ -19,6 +20,10 @@ export function listActiveFilters(filters: PourFilters): ActiveFilter[] {
   if (filters.status !== 'all') activeFilters.push({ category: 'status', value: filters.status });
   if (filters.dateRange) activeFilters.push({ category: 'dateRange', value: filters.dateRange });
   return activeFilters;
+}
+
+export function hasSearchOrFilters({ searchText, filters }: GalleryQuery): boolean {
+  return normalizeText(searchText) !== '' || listActiveFilters(filters).length > 0;
 }
 
 /** The second parameter must be an item of `listActiveFilters(filters)`. */

@@ -11,7 +11,7 @@ export const gallery = {
   },
   noMatches: {
     title: 'No pours match',
-    message: 'Try another title, note or paint, or use fewer filters.',
+    message: 'Try another word, or fewer filters.',
     clear: 'Clear filters',
   },
   sort: {

@@ -28,7 +28,7 @@ export const insights = {
   sales: {
     title: 'Sales',
     empty: 'Nothing sold yet. Mark a pour as sold and your totals will appear here.',
-    total: 'Total in {{currency}}',
+    total: '{{saleCount, number}} sold in {{currency}}',
     average: 'Average price',
   },
 } as const;

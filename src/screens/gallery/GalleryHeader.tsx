@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SearchField } from '../../components/SearchField';
 import { TitleRow } from '../../components/TitleRow';
+import { hasSearchOrFilters } from '../../models/activeFilters';
 import type { GalleryQuery, PourFilters } from '../../models/galleryQuery';
 import { setFilters, setSearchText, setSortOrder } from '../../store/gallerySlice';
 import { useAppDispatch } from '../../store/hooks';
@@ -20,7 +21,7 @@ export function GalleryHeader({ query, totalCount }: GalleryHeaderProps) {
   const dispatch = useAppDispatch();
   const applyFilters = (filters: PourFilters) => dispatch(setFilters(filters));
 
-  if (totalCount === 0) {
+  if (totalCount === 0 && !hasSearchOrFilters(query)) {
     return (
       <View style={styles.header}>
         <TitleRow title={t('tabs.Gallery')} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
@@ -9,12 +10,14 @@ import { useAppSelector } from '../../store/hooks';
 import { useCountPoursQuery } from '../../store/pourApi';
 import { selectSelectedPourId } from '../../store/selectionSlice';
 import { PourDetailPane } from '../pourDetail/PourDetailPane';
-import { EmptyGallery } from './EmptyGallery';
 import { GalleryHeader } from './GalleryHeader';
 import { LogPourButton } from './LogPourButton';
 import { PourGrid } from './PourGrid';
 import { usePanePourId } from './usePanePourId';
 import { useResetQueryOnNewPour } from './useResetQueryOnNewPour';
+
+// Prevents each keystroke in the search field from rendering the pane.
+const MemoizedDetailPane = memo(PourDetailPane);
 
 export function GalleryScreen() {
   const { openPour } = useLogbookNavigation();
@@ -22,14 +25,14 @@ export function GalleryScreen() {
   const selectedPourId = useAppSelector(selectSelectedPourId);
   const panePourId = usePanePourId(query, selectedPourId);
   const { data: totalCount } = useCountPoursQuery(DEFAULT_GALLERY_QUERY);
-  const isEmpty = totalCount === 0;
   useResetQueryOnNewPour(totalCount);
   useDetailRouteOnCollapse(selectedPourId, openPour);
 
   function renderPane() {
-    if (isEmpty) return null;
+    // The last pour remains selected until its delete dialog, which the pane renders, has closed.
+    if (totalCount === 0 && selectedPourId === null) return null;
     // The blank pane keeps the width of the grid constant while the first page loads.
-    return panePourId === null ? <View /> : <PourDetailPane key={panePourId} pourId={panePourId} />;
+    return panePourId === null ? <View /> : <MemoizedDetailPane key={panePourId} pourId={panePourId} />;
   }
 
   return (
@@ -38,7 +41,7 @@ export function GalleryScreen() {
         <Screen>
           <GalleryHeader query={query} totalCount={totalCount} />
           <View style={styles.content}>
-            {isEmpty ? <EmptyGallery /> : <PourGrid query={query} selectedPourId={panePourId} />}
+            <PourGrid query={query} selectedPourId={panePourId} />
             <LogPourButton />
           </View>
         </Screen>

@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { PourCard } from '../../components/PourCard';
+import { hasSearchOrFilters } from '../../models/activeFilters';
 import type { GalleryQuery } from '../../models/galleryQuery';
 import type { PourSummary } from '../../models/pour';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
+import { useAppDispatch } from '../../store/hooks';
+import { logbookApi } from '../../store/logbookApi';
 import { useListPoursInfiniteQuery } from '../../store/pourApi';
 import { spacing } from '../../theme/layout';
+import { EmptyGallery } from './EmptyGallery';
 import { COLUMN_COUNT, gridStyles } from './gridLayout';
 import { GridSkeleton } from './GridSkeleton';
 import { LOG_POUR_BUTTON_INSET } from './LogPourButton';
 import { NoMatches } from './NoMatches';
 import { RetryNotice } from './RetryNotice';
-import { useRefetchLogbook } from './useRefetchLogbook';
 
 // By default FlashList anchors the first visible card, which hides a pour inserted above it.
 const SCROLL_ANCHORING = { disabled: true };
@@ -24,9 +27,9 @@ type PourGridProps = { query: GalleryQuery; selectedPourId: string | null };
 export function PourGrid({ query, selectedPourId }: PourGridProps) {
   const { t } = useTranslation();
   const { openPour } = useLogbookNavigation();
-  const refetchLogbook = useRefetchLogbook();
+  const dispatch = useAppDispatch();
   // `data` retains the previous result while a new query runs, so typing does not flash the skeleton.
-  const { data, isError, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } =
+  const { data, isError, isFetching, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } =
     useListPoursInfiniteQuery(query);
   const pours = useMemo(() => data?.pages.flatMap(page => page.pours), [data]);
   const listRef = useRef<FlashListRef<PourSummary>>(null);
@@ -43,6 +46,11 @@ export function PourGrid({ query, selectedPourId }: PourGridProps) {
     [openPour],
   );
 
+  // The same fault has usually failed the result count and the detail pane too.
+  function refetchQueries() {
+    dispatch(logbookApi.util.invalidateTags(['Logbook']));
+  }
+
   function renderFooter() {
     if (isFetchingNextPage) return <GridSkeleton rowCount={1} />;
     if (!isFetchNextPageError) return null;
@@ -53,10 +61,12 @@ export function PourGrid({ query, selectedPourId }: PourGridProps) {
     );
   }
 
-  if (isError && !isFetchNextPageError)
-    return <ErrorState title={t('gallery.loadError')} onRetry={refetchLogbook} />;
-  if (!pours) return <GridSkeleton rowCount={4} style={gridStyles.margins} />;
-  if (pours.length === 0) return <NoMatches />;
+  if (isError && !isFetchNextPageError) {
+    return <ErrorState title={t('gallery.loadError')} onRetry={refetchQueries} />;
+  }
+  if (pours?.length === 0 && hasSearchOrFilters(query)) return <NoMatches />;
+  if (pours?.length === 0 && !isFetching) return <EmptyGallery />;
+  if (!pours?.length) return <GridSkeleton rowCount={4} style={gridStyles.margins} />;
   return (
     <FlashList
       ref={listRef}

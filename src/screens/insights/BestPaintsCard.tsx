@@ -63,7 +63,7 @@ function PaintTile({ paint }: { paint: PaintRating }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.medium, marginHorizontal: -spacing.medium },
-  tile: { alignItems: 'center', paddingHorizontal: 2 },
+  tile: { alignItems: 'center', paddingHorizontal: spacing.extraSmall },
   rating: { flexDirection: 'row', alignItems: 'center', gap: 2, marginTop: 6 },
   name: { alignSelf: 'stretch' },
 });

@@ -26,8 +26,9 @@ export function ChartBars({ bars, maxValue, isHorizontal = false, style }: Chart
   const mutedColor = colord(colors.primary).alpha(MUTED_BAR_OPACITY).toHex();
 
   function renderChart({ width, height }: LayoutRectangle) {
-    const chartSize = isHorizontal ? { width: height, height: width } : { width, height };
-    const barSpacing = chartSize.width / bars.length - BAR_THICKNESS;
+    const [axisLength, maxBarLength] = isHorizontal ? [height, width] : [width, height];
+    const barSpacing = axisLength / bars.length - BAR_THICKNESS;
+    const chartSize = { width: axisLength - barSpacing, height: maxBarLength };
     return (
       <View style={[styles.chart, chartSize, isHorizontal && styles.rotated]}>
         <BarChart
@@ -39,11 +40,11 @@ export function ChartBars({ bars, maxValue, isHorizontal = false, style }: Chart
             frontColor: bar.isHighlighted ? colors.primary : mutedColor,
           }))}
           maxValue={maxValue}
-          height={chartSize.height}
+          height={maxBarLength}
           barWidth={BAR_THICKNESS}
           barBorderRadius={BAR_THICKNESS / 2}
           spacing={barSpacing}
-          initialSpacing={barSpacing / 2}
+          initialSpacing={0}
           xAxisThickness={0}
           yAxisThickness={0}
           yAxisLabelWidth={0}

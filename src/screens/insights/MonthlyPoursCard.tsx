@@ -39,7 +39,7 @@ export function MonthlyPoursCard({ months }: { months: MonthlyPourCount[] }) {
             <View key={month} style={[styles.track, { backgroundColor: colors.surfaceVariant }]} />
           ))}
           <ChartBars
-            bars={pourCounts.map(value => ({ value, isHighlighted: value === maxPourCount }))}
+            bars={pourCounts.map((value, index) => ({ value, isHighlighted: index === months.length - 1 }))}
             maxValue={maxPourCount}
             style={StyleSheet.absoluteFill}
           />

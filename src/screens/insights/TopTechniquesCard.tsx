@@ -12,7 +12,7 @@ import { BAR_THICKNESS, ChartBars } from './ChartBars';
 import { InsightCard, InsightHint } from './InsightCard';
 
 // Widths at font scale 1. They are equal in every row, so that all bars have the same origin and scale.
-const NAME_WIDTH = 92;
+const NAME_WIDTH = 104;
 const RATING_WIDTH = 26;
 
 export function TopTechniquesCard({ insights: { topTechniques, techniqueCount } }: { insights: Insights }) {
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   },
   barAndRating: {
     flexGrow: 1,
-    flexBasis: 140,
+    flexBasis: 130,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,
