@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { enterText, expectText, openPreview, pressButton, test } from './preview';
 import { openPour } from './states/detail';
 

@@ -84,6 +84,14 @@ const POUR_STATES: ScreenState[] = [
     expectedText: 'Delete this pour?',
   },
   {
+    name: 'detail-widened-window',
+    async runSteps(page) {
+      await openPour(page, 'Reef');
+      await page.setViewportSize({ width: 900, height: 844 });
+    },
+    expectedText: '0.75 in deep',
+  },
+  {
     name: 'detail-loading',
     async runSteps(page) {
       await expectText(page, 'Blue Bloom');

@@ -57,7 +57,7 @@ export function parsePrice(
 ): Result<number, PriceErrorCode> {
   const text = listCurrencyAffixes(currency, languageTag).reduce(removeAffix, input.trim().toUpperCase());
   const maxDecimalCount = getCurrencyDecimalCount(currency);
-  const result = parseNumber(text, { decimalSeparator, maxValue: MAX_PRICE, maxDecimalCount });
+  const result = parseNumber(text.toLowerCase(), { decimalSeparator, maxValue: MAX_PRICE, maxDecimalCount });
   if (result.isValid) return { isValid: true, value: Math.round(result.value * 10 ** maxDecimalCount) };
   const isOtherCurrency = result.errorCode === 'notNumber' && containsCurrency(text);
   return isOtherCurrency ? { isValid: false, errorCode: 'currencyMismatch' } : result;

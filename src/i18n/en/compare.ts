@@ -17,6 +17,5 @@ export const compare = {
   pouringOrder: 'Pouring order',
   inMix: 'In {{name}}',
   outsideMix: 'On its own',
-  groupChange: '{{later}} (was: {{earlier}})',
-  otherShape: 'Other shape',
+  groupChange: '{{later}}\nBefore: {{earlier}}',
 } as const;

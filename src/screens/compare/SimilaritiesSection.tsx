@@ -9,7 +9,6 @@ import { Section } from '../../components/Section';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { Comparison } from '../../models/comparison/compareAttempts';
 import type { PourDetail } from '../../models/pour';
-import { spacing } from '../../theme/layout';
 import { usePropertyFormatter } from './usePropertyFormatter';
 
 function StaticChip({ label, leading }: { label: string; leading?: ReactNode }) {

@@ -6,16 +6,16 @@ import type { Surface } from '../../models/surface';
 
 export function usePropertyFormatter() {
   const { t } = useTranslation();
-  const { formatNumber, formatSize } = useFormatters();
+  const { formatDepth, formatSize } = useFormatters();
 
   function formatShapeAndSize(surface: Surface): string {
-    const { shape, depth, unit } = surface;
+    const { shape } = surface;
     const size = formatSize(surface);
     const isShapeImplied = size !== null && shape !== 'oval' && shape !== 'other';
     return [
-      !isShapeImplied && t(shape === 'other' ? 'compare.otherShape' : `terms.surfaceShapes.${shape}`),
+      !isShapeImplied && t(shape === 'other' ? 'detail.otherShape' : `terms.surfaceShapes.${shape}`),
       size,
-      depth && t('detail.depth', { length: formatNumber(depth), unit: t(`terms.lengthUnits.${unit}`) }),
+      formatDepth(surface),
     ]
       .filter(Boolean)
       .join(', ');

@@ -1,33 +1,20 @@
-import { colord } from 'colord';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
 import type { Pour } from '../../models/pour';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, spacing } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';
+import { StatusBarBackdrop } from './StatusBarBackdrop';
 
 /** Excludes the top inset. */
 export const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.small;
 
 type DetailHeaderProps = { pour: Pour; isPane: boolean; isSolid: boolean; onOpenMenu: () => void };
-
-function StatusBarGradient({ color }: { color: string }) {
-  const insets = useSafeAreaInsets();
-  const getTint = (alpha: number) => colord(color).alpha(alpha).toRgbString();
-  return (
-    <LinearGradient
-      colors={[getTint(0.8), getTint(0.5), getTint(0)]}
-      style={[styles.gradient, { height: 2 * insets.top }]}
-    />
-  );
-}
 
 /** The buttons over the photo. With `isSolid`, it has a background and displays the title. */
 export function DetailHeader({ pour, isPane, isSolid, onOpenMenu }: DetailHeaderProps) {
@@ -37,13 +24,9 @@ export function DetailHeader({ pour, isPane, isSolid, onOpenMenu }: DetailHeader
   const navigation = useAppNavigation();
   const { openEditWizard } = useLogbookNavigation();
   const variant = isSolid ? 'neutral' : 'overlay';
-  const isOverPhoto = !isSolid && pour.photos.length > 0;
-  // A pane shares the status bar with the gallery, so it retains the status bar style of the theme.
-  const isStatusBarDark = isOverPhoto && !isPane;
 
   return (
     <View style={[styles.header, !isSolid && styles.passThrough, { paddingTop: insets.top + spacing.small }]}>
-      {isStatusBarDark && <FocusedStatusBar isBackgroundDark />}
       {isSolid ? (
         <Animated.View
           entering={FadeIn.duration(MOTION_DURATION_MS)}
@@ -53,7 +36,7 @@ export function DetailHeader({ pour, isPane, isSolid, onOpenMenu }: DetailHeader
           ]}
         />
       ) : (
-        <StatusBarGradient color={isStatusBarDark ? colors.scrim : colors.background} />
+        <StatusBarBackdrop isPane={isPane} hasPhoto={pour.photos.length > 0} />
       )}
       {!isPane && (
         <IconButton

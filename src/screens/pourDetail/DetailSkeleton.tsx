@@ -12,7 +12,7 @@ export function DetailSkeleton({ photoHeight }: { photoHeight: number }) {
         <SkeletonBlock width="80%" height={22} />
         <View style={styles.tiles}>
           {createRange(3).map(index => (
-            <SkeletonBlock key={index} flex={1} height={78} borderRadius={radii.card} />
+            <SkeletonBlock key={index} flex={1} height={64} borderRadius={radii.card} />
           ))}
         </View>
         <SkeletonBlock width="25%" height={22} />

@@ -11,16 +11,16 @@ import { useRatePourMutation } from '../../store/pourApi';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
 import { PropertyTile } from './PropertyTile';
 
-const STAR_SIZE = 28;
+const STAR_SIZE = 30;
 
 /** The title, rating, date, technique and surface of `pour`. */
 export function OverviewSection({ pour }: { pour: PourDetail }) {
   const { t } = useTranslation();
-  const { formatDate, formatNumber, formatSize, formatWriteError } = useFormatters();
+  const { formatDate, formatDepth, formatSize, formatWriteError } = useFormatters();
   const { openEditWizard, openFilteredGallery } = useLogbookNavigation();
   const showToast = useShowToast();
   const [ratePour] = useRatePourMutation();
-  const { type, shape, unit, depth } = pour.surface;
+  const { type, shape } = pour.surface;
   const sizeText = formatSize(pour.surface);
 
   function saveRating(rating: number) {
@@ -48,24 +48,18 @@ export function OverviewSection({ pour }: { pour: PourDetail }) {
         <PropertyTile
           label={t('detail.technique')}
           value={pour.techniqueName}
-          caption={t('detail.seeAll')}
           onPress={() => openFilteredGallery({ techniqueIds: [pour.techniqueId] })}
         />
         <PropertyTile
           label={t('detail.surface')}
           value={t(`terms.surfaceTypes.${type}`)}
-          caption={t(`terms.surfaceShapes.${shape}`)}
           onPress={() => openEditWizard(pour, 'surface')}
         />
         <PropertyTile
-          label={t('detail.size')}
+          label={t(shape === 'other' ? 'detail.otherShape' : `terms.surfaceShapes.${shape}`)}
           value={sizeText ?? t('detail.addSize')}
           valueColor={sizeText ? undefined : 'primary'}
-          caption={
-            depth
-              ? t('detail.depth', { length: formatNumber(depth), unit: t(`terms.lengthUnits.${unit}`) })
-              : null
-          }
+          caption={formatDepth(pour.surface)}
           onPress={() => openEditWizard(pour, 'surface')}
         />
       </View>
@@ -74,7 +68,13 @@ export function OverviewSection({ pour }: { pour: PourDetail }) {
 }
 
 const styles = StyleSheet.create({
-  ratingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.medium },
+  ratingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
   // Aligns the first star, instead of its touch target, with the title.
   stars: { marginHorizontal: (STAR_SIZE - MIN_TOUCH_SIZE) / 2 - 2 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small, marginTop: spacing.small },

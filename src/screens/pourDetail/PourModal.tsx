@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
@@ -65,13 +65,20 @@ function MarkAvailableDialog({ pour, onClosed }: PourModalProps) {
 function DeletePourDialog({ pour, onDeleted, onClosed }: PourModalProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [deletePour, { isSuccess: isDeleted }] = useDeletePourMutation();
+  const [deletePour] = useDeletePourMutation();
+  const isDeletedRef = useRef(false);
 
+  // Not in onDeleted: deleting the last pour removes the pane, and this dialog with it, before it closes.
   useEffect(() => {
-    if (!isDeleted) return;
-    // Not in onDeleted: deleting the last pour removes the pane, and this dialog with it, before it closes.
-    return () => void dispatch(setSelectedPourId(null));
-  }, [dispatch, isDeleted]);
+    return () => {
+      if (isDeletedRef.current) dispatch(setSelectedPourId(null));
+    };
+  }, [dispatch]);
+
+  async function runDeletion() {
+    await deletePour(pour.id).unwrap();
+    isDeletedRef.current = true;
+  }
 
   return (
     <ConfirmDialog
@@ -79,7 +86,7 @@ function DeletePourDialog({ pour, onDeleted, onClosed }: PourModalProps) {
       title={t('detail.deleteTitle')}
       message={t(pour.sale ? 'detail.deleteSoldMessage' : 'detail.deleteMessage', { title: pour.title })}
       confirmLabel={t('common.delete')}
-      runWrite={() => deletePour(pour.id).unwrap()}
+      runWrite={runDeletion}
       onConfirmed={onDeleted}
       onClosed={onClosed}
     />

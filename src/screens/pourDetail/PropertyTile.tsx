@@ -9,7 +9,7 @@ type PropertyTileProps = {
   label: string;
   value: string;
   valueColor?: ColorName;
-  caption: string | null;
+  caption?: string | null;
   onPress: () => void;
 };
 
@@ -27,7 +27,7 @@ export function PropertyTile({ label, value, valueColor, caption, onPress }: Pro
         <AppText variant="bodyStrong" color={valueColor}>
           {value}
         </AppText>
-        {caption !== null && (
+        {Boolean(caption) && (
           <AppText variant="caption" color="onSurfaceVariant">
             {caption}
           </AppText>

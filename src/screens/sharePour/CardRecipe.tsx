@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RecipeLineIcon } from '../../components/RecipeLineIcon';
 import { useFormatters } from '../../i18n/I18nProvider';
@@ -10,22 +9,14 @@ import { CardText } from './CardText';
 
 /** Unlike RecipeLineRow, this omits `line.notes`, which are private. */
 function CardRecipeLine({ line }: { line: RecipeLine }) {
-  const { t } = useTranslation();
-  const { formatAmount, formatLineName } = useFormatters();
-
-  function getCaption(): string {
-    if (line.kind === 'paint') return line.paint.brand;
-    if (!line.isPerCup) return '';
-    return t(line.amountUnit === 'parts' && line.amount !== null ? 'terms.perPartPaint' : 'terms.inEachCup');
-  }
-
+  const { formatAmount, formatLineCaption, formatLineName } = useFormatters();
   return (
     <View style={styles.line}>
       <RecipeLineIcon line={line} size={22} />
       <View style={styles.labels}>
         <CardText variant="secondaryMedium">{formatLineName(line)}</CardText>
         <CardText variant="caption" color="onSurfaceVariant">
-          {getCaption()}
+          {formatLineCaption(line)}
         </CardText>
       </View>
       <CardText variant="secondaryStrong">{formatAmount(line.amount, line.amountUnit)}</CardText>

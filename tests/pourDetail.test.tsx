@@ -1,0 +1,241 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import {
+  buildPaint,
+  buildPaintLine,
+  buildPhoto,
+  buildPour,
+  buildPourWithPaints,
+  buildSale,
+  buildTag,
+} from '../dev/testing/builders';
+import {
+  enterText,
+  flushUpdates,
+  PHONE_SIZE,
+  pressButton,
+  renderApp,
+  resizeWindow,
+  selectDate,
+  TABLET_SIZE,
+} from '../dev/testing/renderApp';
+import { deletePourRows, getPour } from '../src/database/pourRepository';
+
+async function openDetail(overrides = {}) {
+  const pour = buildPourWithPaints([buildPaint({ colorName: 'Cobalt Teal' })], {
+    id: 'reef',
+    title: 'Reef',
+    rating: 4,
+    ...overrides,
+  });
+  const services = await renderApp({ pours: [pour, buildPour({ title: 'Peony', techniqueId: 'bloom' })] });
+  await pressButton(/^Reef/);
+  return services;
+}
+
+async function enterSale(priceText = '120') {
+  await pressButton('Mark sold');
+  await enterText('Buyer’s name', 'J. Doe');
+  await enterText('Price', priceText);
+}
+
+async function confirmMenuAction(name) {
+  await pressButton('More');
+  await pressButton(name);
+  await pressButton(name);
+}
+
+describe('pour detail', () => {
+  it('stores a new rating', async () => {
+    const { database } = await openDetail();
+
+    await pressButton('2 stars');
+
+    expect(await getPour(database, 'reef')).toMatchObject({ rating: 2 });
+  });
+
+  it('displays a toast when the rating write fails', async () => {
+    const { faults } = await openDetail();
+    faults.rejectWrites('fail');
+
+    await pressButton('2 stars');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
+  });
+
+  it.each(['ocean', /^Technique/])('filters the gallery by %s', async buttonName => {
+    await openDetail({ tags: [buildTag({ name: 'ocean' })] });
+
+    await pressButton(buttonName);
+
+    expect(screen.getByRole('button', { name: /^(Reef|Peony)/ })).toHaveTextContent(/Reef/);
+  });
+
+  it('opens the wizard at the step of the edited section', async () => {
+    await openDetail();
+
+    await pressButton('Edit recipe');
+
+    expect(screen.getByRole('button', { name: 'Add paint' })).toBeOnTheScreen();
+  });
+
+  it('opens the paint of a recipe line', async () => {
+    await openDetail();
+
+    await pressButton(/^Cobalt Teal/);
+
+    expect(screen.getByRole('heading', { name: 'Cobalt Teal' })).toBeOnTheScreen();
+  });
+
+  it('clears the selection on Back', async () => {
+    await openDetail();
+
+    await pressButton('Back');
+    await resizeWindow(TABLET_SIZE);
+
+    expect(screen.getByRole('heading', { name: 'Peony' })).toBeOnTheScreen();
+  });
+
+  it('leads from a missing pour to the gallery', async () => {
+    const { database } = await renderApp({ pours: [buildPour({ id: 'reef', title: 'Reef' })] });
+    await deletePourRows(database, 'reef');
+    await pressButton(/^Reef/);
+
+    await pressButton('Go to gallery');
+
+    expect(screen.getByRole('tab', { name: 'Gallery' })).toBeSelected();
+  });
+});
+
+describe('deleting a pour', () => {
+  it('returns to a gallery without the pour', async () => {
+    await openDetail();
+
+    await confirmMenuAction('Delete');
+
+    expect(screen.getByRole('button', { name: /^(Reef|Peony)/ })).toHaveTextContent(/Peony/);
+  });
+
+  it('clears the selection when the pane displayed the last pour', async () => {
+    await renderApp({ pours: [buildPour()] });
+    await resizeWindow(TABLET_SIZE);
+
+    await confirmMenuAction('Delete');
+    await resizeWindow(PHONE_SIZE);
+
+    expect(screen.getByText('Log your first pour')).toBeOnTheScreen();
+  });
+});
+
+describe('sales', () => {
+  it('displays the parsed price on blur', async () => {
+    await openDetail();
+
+    await enterSale('$1,200');
+
+    expect(screen.getByDisplayValue('1200.00')).toBeOnTheScreen();
+  });
+
+  it('names the cause for each invalid field', async () => {
+    await openDetail();
+    await pressButton('Mark sold');
+    await enterText('Price', '€120');
+    await selectDate('Sale date', '2027-01-08');
+
+    await pressButton('Save sale');
+
+    expect(screen.getAllByText(/Enter the buyer’s name|doesn’t look like USD|before the pour/)).toHaveLength(
+      3,
+    );
+  });
+
+  it('retains the form for a retry when storage is full', async () => {
+    const { faults } = await openDetail();
+    await enterSale();
+    faults.rejectWrites('full');
+    await pressButton('Save sale');
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+    faults.clearFaults();
+
+    await pressButton('Save sale');
+
+    expect(screen.getByText('$120.00')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding an edited sale', async () => {
+    await openDetail({ sale: buildSale() });
+    await pressButton('Edit sale');
+    await enterText('Price', '95');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('deletes the sale on Mark available', async () => {
+    const { database } = await openDetail({ sale: buildSale() });
+
+    await confirmMenuAction('Mark available');
+
+    expect(await getPour(database, 'reef')).toMatchObject({ sale: null });
+  });
+});
+
+describe('attempts', () => {
+  it('compares a replacement attempt in date order', async () => {
+    const pours = ['swipe', 'bloom', 'flip-cup'].map((techniqueId, index) =>
+      buildPour({ title: `Reef ${index + 1}`, techniqueId, attemptGroupId: 'reef' }),
+    );
+    await renderApp({ pours });
+    await pressButton(/^Reef 2/);
+    await pressButton('Compare with Reef 1');
+
+    await pressButton('Swap Reef 1 for another attempt');
+    await pressButton(/^Reef 3/);
+
+    expect(screen.getByLabelText('Technique, from Bloom to Flip cup')).toBeOnTheScreen();
+  });
+});
+
+describe('sharing', () => {
+  it('omits the sale, notes and line notes from the image', async () => {
+    const recipe = { lines: [buildPaintLine({ notes: 'Private' })], mixes: [] };
+    const sale = buildSale({ buyerName: 'Private', buyerContact: 'Private', priceMinor: 98700 });
+    await openDetail({ recipe, sale, notes: 'Private' });
+
+    await pressButton('Share');
+
+    expect(screen.getByTestId('share-card')).not.toHaveTextContent(/Private|987|Sold/);
+  });
+
+  it('omits the recipe when its switch is off', async () => {
+    await openDetail();
+    await pressButton('Share');
+    expect(screen.getByTestId('share-card')).toHaveTextContent(/Cobalt Teal/);
+
+    fireEvent(screen.getByRole('switch', { name: 'Include the recipe' }), 'valueChange', false);
+
+    expect(screen.getByTestId('share-card')).not.toHaveTextContent(/Cobalt Teal/);
+  });
+
+  it('enables sharing only after the photo is displayed', async () => {
+    await openDetail({ photos: [buildPhoto()] });
+    await pressButton('Share');
+    expect(screen.getByRole('button', { name: 'Share image' })).toBeDisabled();
+
+    fireEvent(screen.getByTestId('share-card').findByType(Image), 'display');
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: 'Share image' })).toBeEnabled();
+  });
+
+  it('displays a message when the share sheet fails', async () => {
+    const { sharing } = await openDetail();
+    jest.spyOn(sharing, 'shareFile').mockRejectedValue(new Error('Injected share failure'));
+    await pressButton('Share');
+
+    await pressButton('Share image');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t share the image/);
+  });
+});
