@@ -100,11 +100,14 @@ const BASICS_STATES: ScreenState[] = [
   {
     name: 'wizard-basics-invalid',
     async runSteps(page) {
-      await openWizardAtStep(page, 'basics');
+      await pressButton(page, /^Reef,.*Sold$/);
+      await pressButton(page, 'Edit');
+      await pressButton(page, 'Next');
       await enterText(page, 'Title', `${LONGEST_TITLE} II`);
-      await selectDate(page, 'Pour date', '2999-01-01');
+      // The en-CA locale formats dates as YYYY-MM-DD.
+      await selectDate(page, 'Pour date', await page.evaluate(() => new Date().toLocaleDateString('en-CA')));
     },
-    expectedText: 'can’t be in the future',
+    expectedText: 'This pour was sold on',
   },
 ];
 
@@ -115,6 +118,7 @@ const TECHNIQUE_STATES: ScreenState[] = [
     async runSteps(page) {
       await openWizardAtStep(page, 'technique');
       await pressControl(page, 'radio', 'Bloom, Go-To');
+      await page.getByRole('heading', { name: 'Technique' }).scrollIntoViewIfNeeded();
     },
     expectedText: 'All techniques',
   },
@@ -122,7 +126,7 @@ const TECHNIQUE_STATES: ScreenState[] = [
     name: 'wizard-technique-first-pour',
     parameters: { pourCount: 0 },
     runSteps: page => openWizardAtStep(page, 'technique'),
-    expectedText: 'Star the techniques',
+    expectedText: 'Star your favorites',
   },
   {
     name: 'wizard-technique-load-failed',

@@ -51,6 +51,7 @@ export const wizard = {
     removeTitle: 'Remove this photo?',
     removeMessage: 'It will be taken off this pour. Your photo library isn’t changed.',
     remove: 'Remove',
+    keep: 'Keep photo',
     openSettings: 'Open settings',
     settingsFailed: 'Settings didn’t open. You’ll find Pour Logbook in your device’s Settings app.',
     failures: {
@@ -89,7 +90,7 @@ export const wizard = {
     selected: '“{{name}}” is selected for this pour.',
     goTo: 'Go-To',
     goToTile: '{{name}}, Go-To',
-    goToHint: 'Star the techniques you use most to keep them up here.',
+    goToHint: 'Star your favorites to keep them up here.',
     curated: 'All techniques',
     custom: 'Your techniques',
     descriptions: {
@@ -117,7 +118,7 @@ export const wizard = {
   },
   notes: {
     notes: 'Notes',
-    notesPlaceholder: 'What worked, and what would you change?',
+    notesPlaceholder: 'What worked? What would you change?',
     tags: 'Tags',
     tagPlaceholder: 'Add a tag',
     addTag: 'Add tag {{name}}',

@@ -22,6 +22,9 @@ import { useWizardExit } from './useWizardExit';
 import { WizardFooter } from './WizardFooter';
 import { WizardHeader } from './WizardHeader';
 
+// Clears the footer's buttons and a StepHint.
+const TOAST_BOTTOM_OFFSET = 116;
+
 export function PourWizardScreen() {
   const session = useAppSelector(selectDraftSession);
   return session && <PourWizard session={session} />;
@@ -94,7 +97,7 @@ function PourWizard({ session }: { session: DraftSession }) {
         <WriteErrorNotice error={saveError} />
         <StepHint step={session.step} errors={errors} />
       </WizardFooter>
-      <ToastHost />
+      <ToastHost bottomOffset={TOAST_BOTTOM_OFFSET} />
       {exit.isDiscardDialogOpen && (
         <ConfirmDialog
           isDestructive

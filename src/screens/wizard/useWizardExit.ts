@@ -1,9 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { hasUnsavedChanges, type DraftSession } from '../../models/draft';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
-import { hasUnsavedChanges, type DraftSession } from '../../models/draft';
 import { discardDraft } from '../../store/draftThunks';
 import { useAppDispatch } from '../../store/hooks';
 

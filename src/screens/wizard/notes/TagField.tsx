@@ -17,7 +17,7 @@ import { TEXT_RULES } from '../../../models/fields';
 import { MAX_TAG_COUNT } from '../../../models/tag';
 import { useServices } from '../../../services/platformContext';
 import { useListTagsQuery } from '../../../store/tagApi';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/layout';
+import { radii, spacing } from '../../../theme/layout';
 import { useAppTheme } from '../../../theme/theme';
 
 const TAG_LIMITS = { maxLength: TEXT_RULES.tagName.maxLength, maxCount: MAX_TAG_COUNT };
@@ -101,7 +101,8 @@ export function TagField({ tags, tagText, errorCode, onChange }: TagFieldProps) 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, padding: spacing.small },
   outline: { borderWidth: 1, borderRadius: radii.field },
-  field: { flexGrow: 1, flexBasis: 110, marginVertical: -spacing.extraSmall },
-  input: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.small },
+  // The negative margin gives the 48 pt input the same row height as a chip.
+  field: { flexGrow: 1, flexBasis: 110, marginVertical: -6 },
+  input: { minHeight: 48, paddingHorizontal: spacing.small },
   inputOutline: { borderWidth: 0 },
 });

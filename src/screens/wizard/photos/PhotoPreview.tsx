@@ -19,7 +19,7 @@ export function PhotoPreview({ photo, isCover, onMakeCover }: PhotoPreviewProps)
       <PourCover
         variant="full"
         cover={{ coverFileName: photo.fileName, swatchHexes: [] }}
-        style={styles.photo}
+        style={[StyleSheet.absoluteFill, styles.photo]}
       />
       <View style={styles.overlay}>
         {isCover ? (
@@ -55,7 +55,7 @@ export function EmptyPhotoPreview({ remainingCount }: { remainingCount: number }
 const styles = StyleSheet.create({
   // The frame takes the remaining height, so the buttons below it stay visible on a small phone.
   frame: { flexGrow: 1, minHeight: 120, maxHeight: 520 },
-  photo: { flex: 1, borderRadius: radii.card },
+  photo: { borderRadius: radii.card },
   overlay: { position: 'absolute', top: spacing.small, left: spacing.small },
   emptyFrame: { alignItems: 'center', justifyContent: 'center', gap: spacing.extraSmall },
   emptyTitle: { marginTop: spacing.medium },

@@ -95,6 +95,7 @@ export function PhotosStep({ photos, photoImport }: { photos: Photo[]; photoImpo
           isDestructive
           title={t('wizard.photos.removeTitle')}
           message={t('wizard.photos.removeMessage')}
+          cancelLabel={t('wizard.photos.keep')}
           confirmLabel={t('wizard.photos.remove')}
           onConfirmed={() => dispatch(removeDraftPhoto(photoToRemove))}
           onClosed={() => setPhotoToRemove(null)}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormField } from '../../../components/FormField';
+import { GoToButton } from '../../../components/GoToButton';
 import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { CURATED_TECHNIQUES } from '../../../models/curatedTechniques';
@@ -25,7 +25,6 @@ export function TechniqueOptions({ techniques, selectedId, onSelect }: Technique
 
   function renderRow(technique: TechniqueSummary) {
     const isSelected = technique.id === selectedId;
-    const isGoTo = technique.goToOrder !== null;
     const curatedId = CURATED_TECHNIQUES.find(({ id }) => id === technique.id)?.id;
     return (
       <ListRow
@@ -37,17 +36,7 @@ export function TechniqueOptions({ techniques, selectedId, onSelect }: Technique
         leading={
           isSelected ? <Icon name="radiobox-marked" color="primary" /> : <Icon name="radiobox-blank" />
         }
-        accessory={
-          <IconButton
-            role="checkbox"
-            aria-checked={isGoTo}
-            variant="plain"
-            icon={isGoTo ? 'star' : 'star-outline'}
-            color={isGoTo ? 'rating' : undefined}
-            label={t('techniques.goToToggle', { name: technique.name })}
-            onPress={() => toggleGoTo(technique.id)}
-          />
-        }
+        accessory={<GoToButton technique={technique} onPress={() => toggleGoTo(technique.id)} />}
         onPress={() => onSelect(technique.id)}
       />
     );
