@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PourSummary } from '../models/pour';
 import { radii, spacing } from '../theme/layout';
 import { useAppTheme } from '../theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { PaintSwatch } from './PaintSwatch';
@@ -41,6 +42,7 @@ export const PourCard = memo(function PourCard({ pour, isSelected, onPress }: Po
         variant="cardTitle"
         color={isSelected ? 'primary' : 'onSurface'}
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.title}
       >
         {pour.title}

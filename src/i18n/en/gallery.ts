@@ -1,6 +1,6 @@
 export const gallery = {
   search: 'Search pours',
-  searchPlaceholder: 'Title, notes or paint',
+  searchPlaceholder: 'Title, notes, paint',
   matchCount: '{{matchCount, number}} of {{totalCount, number}}',
   loadError: 'We couldn’t load your pours',
   nextPageError: 'We couldn’t load more pours.',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PaintSwatch } from '../../components/PaintSwatch';
@@ -9,7 +9,8 @@ import { MIN_BEST_PAINT_USAGE_COUNT, type PaintRating } from '../../models/insig
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
 import { InsightCard, InsightHint } from './InsightCard';
-import { useIsCompactLayout } from './useIsCompactLayout';
+
+const MIN_FOUR_COLUMN_WIDTH = 350;
 
 export function BestPaintsCard({ paints }: { paints: PaintRating[] }) {
   const { t } = useTranslation();
@@ -35,13 +36,14 @@ function PaintTile({ paint }: { paint: PaintRating }) {
   const { t } = useTranslation();
   const { formatMeanRating } = useFormatters();
   const { openPaint } = useLogbookNavigation();
-  const isCompact = useIsCompactLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const hasFourColumns = width >= MIN_FOUR_COLUMN_WIDTH * fontScale;
   const rating = formatMeanRating(paint.meanRating);
   return (
     <Touchable
       aria-label={t('insights.ratingSummary', { name: paint.colorName, rating, count: paint.usageCount })}
       onPress={() => openPaint(paint.id)}
-      style={[styles.tile, { width: isCompact ? '50%' : '25%' }]}
+      style={[styles.tile, { width: hasFourColumns ? '25%' : '50%' }]}
     >
       <PaintSwatch hex={paint.swatchHex} size={MIN_TOUCH_SIZE} />
       <View style={styles.rating}>

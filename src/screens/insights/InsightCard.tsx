@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { spacing } from '../../theme/layout';
 
-type InsightCardProps = { title: string; subtitle?: string; children: ReactNode };
+type InsightCardProps = {
+  title: string;
+  subtitle?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
 
-export function InsightCard({ title, subtitle, children }: InsightCardProps) {
+export function InsightCard({ title, subtitle, style, children }: InsightCardProps) {
   return (
-    <Card isPadded style={styles.card}>
+    <Card isPadded style={[styles.card, style]}>
       <View>
         <AppText role="heading" variant="heading">
           {title}
@@ -39,7 +44,7 @@ export function InsightHint({ icon, message }: { icon: IconName; message: string
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.medium },
+  card: { gap: spacing.medium },
   hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   hintMessage: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
@@ -7,13 +7,15 @@ import { TitleRow } from '../../components/TitleRow';
 import { MIN_INSIGHTS_POUR_COUNT, type Insights } from '../../models/insights';
 import { useCurrentDate } from '../../services/platformContext';
 import { useGetInsightsQuery } from '../../store/insightsApi';
-import { centeredColumn, radii, spacing, useIsSplitView } from '../../theme/layout';
+import { centeredColumn, radii, spacing } from '../../theme/layout';
 import { BestPaintsCard } from './BestPaintsCard';
 import { LockCard } from './LockCard';
 import { MonthlyPoursCard } from './MonthlyPoursCard';
 import { SalesCard } from './SalesCard';
 import { TopTechniquesCard } from './TopTechniquesCard';
 import { TotalTiles } from './TotalTiles';
+
+const MIN_TWO_COLUMN_WIDTH = 900;
 
 export function InsightsScreen() {
   const { t } = useTranslation();
@@ -37,7 +39,7 @@ export function InsightsScreen() {
 }
 
 function InsightCards({ insights }: { insights: Insights }) {
-  const hasTwoColumns = useIsSplitView();
+  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   const columnStyle = [styles.stack, hasTwoColumns && styles.column];
   return (
     <>

@@ -28,6 +28,7 @@ export function MonthlyPoursCard({ months }: { months: MonthlyPourCount[] }) {
     <InsightCard
       title={t('insights.months.title')}
       subtitle={t('insights.months.subtitle', { count: sumValues(pourCounts), monthCount: months.length })}
+      style={styles.card}
     >
       <View accessible role="img" aria-label={months.map(describeMonth).join(', ')} style={styles.chart}>
         <LabelRow
@@ -75,6 +76,7 @@ function LabelRow({ labels, color }: { labels: string[]; color: 'onSurface' | 'o
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   chart: { flexGrow: 1, gap: 6, marginHorizontal: -spacing.extraSmall },
   plot: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around', minHeight: 96 },
   track: { width: BAR_THICKNESS, borderRadius: radii.full },

@@ -14,7 +14,9 @@ export function Statistic({ label, value, variant, style }: StatisticProps) {
   const { t } = useTranslation();
   return (
     <View accessible role="group" aria-label={t('insights.labeledValue', { label, value })} style={style}>
-      <AppText variant={variant}>{value}</AppText>
+      <AppText adjustsFontSizeToFit variant={variant} numberOfLines={1}>
+        {value}
+      </AppText>
       <AppText variant="caption" color="onSurfaceVariant">
         {label}
       </AppText>

@@ -48,7 +48,7 @@ export function ColorFamilyField({ selectedFamilies, onChange }: ColorFamilyFiel
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.small },
-  option: { width: '16.6%', alignItems: 'center' },
+  option: { flexGrow: 1, width: '16%', alignItems: 'center' },
   swatch: { padding: 5 },
   selectionOutline: { position: 'absolute', inset: 0, borderWidth: 3, borderRadius: radii.full },
 });
