@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
 import type { Manifest } from '../../src/models/backup/manifest';
 import { expectText, pressButton, pressControl, selectFiles } from '../preview';
 import type { ScreenState } from '../screenState';
@@ -182,16 +182,14 @@ export const BACKUP_STATES: ScreenState[] = [
     () => void previewServices.faults.suspendWrites('database'),
   ),
   createRestoreState('backup-restore-complete', 'Restore complete'),
-  createRestoreState('backup-restore-failed', 'We couldn’t restore', () =>
+  createRestoreState('backup-restore-failed', 'didn’t finish', () =>
     previewServices.faults.rejectWrites('fail'),
   ),
   createRestoreState('backup-restore-storage-full', 'Not enough space', () =>
     previewServices.faults.rejectWrites('full'),
   ),
   createBadFileState('backup-restore-not-backup', 'That isn’t a backup', () => Buffer.from(zipSync({}))),
-  createBadFileState('backup-restore-truncated', 'incomplete or damaged', () =>
-    createArchive().subarray(0, 500),
-  ),
+  createBadFileState('backup-restore-truncated', 'is damaged', () => createArchive().subarray(0, 500)),
   createBadFileState('backup-restore-newer-version', 'Update to restore', () =>
     createArchive(manifest => Object.assign(manifest, { version: 2 })),
   ),

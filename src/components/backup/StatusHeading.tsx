@@ -30,7 +30,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.small,
     maxWidth: 340,
-    paddingVertical: spacing.small,
+    paddingTop: spacing.extraLarge,
+    paddingBottom: spacing.small,
   },
   title: { marginTop: spacing.small },
 });

@@ -60,9 +60,9 @@ export const backup = {
     confirmArrival: 'Yes, it arrived',
     fileDetails: '{{size}} · Includes any buyer details',
     missingPhotos_one:
-      '{{count, number}} photo is no longer on this device, so it isn’t in the backup. Its pour is.',
+      '{{count, number}} photo is no longer on this device, so its pour was backed up without it.',
     missingPhotos_other:
-      '{{count, number}} photos are no longer on this device, so they aren’t in the backup. Their pours are.',
+      '{{count, number}} photos are no longer on this device, so their pours were backed up without them.',
     leaveTitle: 'Leave without saving?',
     leaveMessage: 'The app doesn’t keep this backup. Save or share it first.',
     stay: 'Stay',
@@ -84,7 +84,7 @@ export const backup = {
   unnamedRecord: 'An entry',
   spreadsheets: {
     label: 'Export a spreadsheet',
-    hint: 'These CSV files open in Excel, Numbers and Google Sheets. They have no photos and can’t be restored.',
+    hint: 'CSV files for Excel and other spreadsheet apps. They have no photos and can’t be restored.',
     pours: { title: 'Pours', subtitle: 'Ratings, sizes, tags and notes', menuTitle: 'Export pours' },
     recipes: { title: 'Recipes', subtitle: 'Every paint, medium and amount', menuTitle: 'Export recipes' },
     sales: { title: 'Sales', subtitle: 'Buyers, prices and dates', menuTitle: 'Export sales' },
@@ -134,6 +134,7 @@ export const backup = {
     selectAnother: 'Choose another file',
     backupDate: 'Backup from {{date}}',
     additions: 'What will be added',
+    otherPours: ' and {{count, number}} more',
     tagCount: 'Tags',
     techniqueCount: 'Techniques and Go-Tos',
     settingsNote: 'Your logbook is empty, so the backup’s settings come back too.',
@@ -161,9 +162,9 @@ export const backup = {
     replaceAll: 'Use all the backup’s',
     backupTitle: '“{{title}}” in the backup',
     differences: 'Different {{fields}}',
-    backupIsNewer: 'The backup’s is newer',
-    removedPhotos_one: 'This deletes {{count}} photo that isn’t in the backup’s version.',
-    removedPhotos_other: 'This deletes {{count}} photos that aren’t in the backup’s version.',
+    backupIsNewer: 'Newer in the backup',
+    removedPhotos_one: 'This deletes {{count}} photo that the backup lacks.',
+    removedPhotos_other: 'This deletes {{count}} photos that the backup lacks.',
     fields: {
       title: 'title',
       pourDate: 'date',
@@ -181,16 +182,17 @@ export const backup = {
   problems: {
     notBackup: {
       title: 'That isn’t a backup',
-      message: 'Look for a ZIP file whose name starts with Art-Pour-Logbook. Spreadsheets can’t be restored.',
+      message:
+        'Look for a ZIP file whose name starts with Art-Pour-Logbook. If you’ve unpacked it, zip the whole folder again.',
     },
     multipleBackups: {
       title: 'That’s more than one backup',
       message: 'This file holds several backups. Zip each one on its own and restore them in turn.',
     },
     damaged: {
-      title: 'This file is incomplete or damaged',
+      title: 'This file is damaged',
       message:
-        'It may not have finished downloading or copying. Get it again from where you saved it, without a password.',
+        'It may have been cut short while downloading or copying, or locked with a password. Get a fresh copy and try again.',
     },
     newerVersion: {
       title: 'Update to restore this backup',
@@ -207,7 +209,7 @@ export const backup = {
         'A backup can hold up to {{maxPourCount, number}} pours and {{maxSize}} of text, plus their photos.',
     },
     invalidRecord: {
-      title: 'Part of this backup can’t be read',
+      title: 'We can’t read this backup',
       message:
         '{{record}} has a missing or invalid value ({{fieldPath}}). Try the original file or another backup.',
     },
@@ -216,6 +218,9 @@ export const backup = {
       message: 'Free about {{size}} on this device and try again.',
     },
     storageFull: { title: 'Not enough space', message: 'Free some space on this device and try again.' },
-    unexpected: { title: 'We couldn’t restore this backup', message: 'Please try again.' },
+    unexpected: {
+      title: 'The restore didn’t finish',
+      message: 'Something went wrong on this device. Please try again.',
+    },
   },
 } as const;

@@ -14,8 +14,8 @@ import { findInvalidId, type FieldPath } from './manifestReferences';
 
 const MAX_RECORD_NAME_LENGTH = 160;
 
-/** The fields that every version of the format has. */
-const headerSchema = z.looseObject({ format: z.literal(MANIFEST_FORMAT), version: z.number() });
+/** Matches a manifest of any version. */
+const headerSchema = z.looseObject({ format: z.literal(MANIFEST_FORMAT) });
 
 const nameSchema = z.string().trim().min(1).max(MAX_RECORD_NAME_LENGTH);
 const namedRecordSchema = z.object({ title: nameSchema, colorName: nameSchema, name: nameSchema }).partial();
@@ -38,7 +38,7 @@ function isFileNameWithPath({ path, input }: z.core.$ZodIssue): boolean {
 function validateManifest(value: unknown): Manifest {
   const { data: fields } = headerSchema.safeParse(value);
   if (!fields) throw new BackupError({ code: 'notBackup' });
-  if (fields.version > MANIFEST_VERSION) throw new BackupError({ code: 'newerVersion' });
+  if (Number(fields.version) > MANIFEST_VERSION) throw new BackupError({ code: 'newerVersion' });
   if (Array.isArray(fields.pours) && fields.pours.length > MAX_MANIFEST_POUR_COUNT) {
     throw new BackupError({ code: 'tooLarge' });
   }

@@ -16,10 +16,9 @@ export type RestoreChanges = {
 
 /** `replacedPourIds` identifies the conflicts for which the user selected the backup's version. */
 export function getRestoreChanges(plan: RestorePlan, replacedPourIds: ReadonlySet<string>): RestoreChanges {
-  const isReplaced = (pour: Pour) => replacedPourIds.has(pour.id);
   const conflictingPours = plan.conflicts.map(conflict => conflict.backupPour);
-  const declinedPours = conflictingPours.filter(pour => !isReplaced(pour));
-  const pours = [...plan.newPours, ...conflictingPours.filter(isReplaced)];
+  const declinedPours = conflictingPours.filter(pour => !replacedPourIds.has(pour.id));
+  const pours = [...plan.newPours, ...conflictingPours.filter(pour => replacedPourIds.has(pour.id))];
 
   /** A record that only declined pours use was merged or deleted locally, so it is not added again. */
   function selectRecords<Item extends { id: string }>(
@@ -35,11 +34,9 @@ export function getRestoreChanges(plan: RestorePlan, replacedPourIds: ReadonlySe
   }
 
   const { techniques, paints, tags } = plan.library;
-  const referencedFileNames = getPhotoFileNames([
-    ...plan.localPours.filter(pour => !isReplaced(pour)),
-    ...pours,
-  ]);
-  const replacedFileNames = getPhotoFileNames(plan.localPours.filter(isReplaced));
+  const finalPoursById = new Map([...plan.localPours, ...pours].map(pour => [pour.id, pour]));
+  const referencedFileNames = getPhotoFileNames([...finalPoursById.values()]);
+  const localFileNames = [...getPhotoFileNames(plan.localPours)];
   return {
     records: {
       techniques: selectRecords(techniques, pour => [pour.techniqueId]),
@@ -48,6 +45,6 @@ export function getRestoreChanges(plan: RestorePlan, replacedPourIds: ReadonlySe
       pours,
     },
     referencedFileNames,
-    removedFileNames: [...replacedFileNames].filter(fileName => !referencedFileNames.has(fileName)),
+    removedFileNames: localFileNames.filter(fileName => !referencedFileNames.has(fileName)),
   };
 }

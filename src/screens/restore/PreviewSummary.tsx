@@ -6,9 +6,12 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormatters } from '../../i18n/I18nProvider';
+import type { Pour } from '../../models/pour';
 import { toDateString } from '../../utils/dates';
 import { hasAdditions, type RestorePreview } from '../../workflows/backup/previewRestore';
 import { RestoreCountList } from './RestoreCountList';
+
+const MAX_LISTED_TITLE_COUNT = 4;
 
 export function PreviewSummary({ preview }: { preview: RestorePreview }) {
   const { t } = useTranslation();
@@ -26,6 +29,7 @@ export function PreviewSummary({ preview }: { preview: RestorePreview }) {
       </ListGroup>
       {hasAdditions(preview.counts) && (
         <Section title={t('backup.restore.additions')}>
+          <PourTitles pours={preview.plan.newPours} />
           <RestoreCountList counts={preview.counts} />
         </Section>
       )}
@@ -35,5 +39,18 @@ export function PreviewSummary({ preview }: { preview: RestorePreview }) {
         </AppText>
       )}
     </>
+  );
+}
+
+function PourTitles({ pours }: { pours: Pour[] }) {
+  const { t } = useTranslation();
+  if (pours.length === 0) return null;
+  const titles = pours.slice(-MAX_LISTED_TITLE_COUNT).map(pour => pour.title);
+  const otherCount = pours.length - titles.length;
+  return (
+    <AppText variant="secondary" color="onSurfaceVariant">
+      {titles.reverse().join(', ')}
+      {otherCount > 0 && t('backup.restore.otherPours', { count: otherCount })}
+    </AppText>
   );
 }

@@ -47,7 +47,7 @@ export function RestoreScreen() {
   function renderContent() {
     if (task.step)
       return <TaskProgressView operation={preview ? 'restore' : 'preview'} step={task.step} task={task} />;
-    if (result) return <RestoreSuccess result={result} />;
+    if (preview && result) return <RestoreSuccess result={result} addedPours={preview.plan.newPours} />;
     if (task.problem) {
       return (
         <RestoreProblem

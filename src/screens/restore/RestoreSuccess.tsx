@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar';
+import { CoverStrip, STRIP_COVER_COUNT } from '../../components/backup/CoverStrip';
 import { StatusHeading } from '../../components/backup/StatusHeading';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
+import { getCover, type Pour } from '../../models/pour';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import type { RestoreResult } from '../../store/backupThunks';
 import { RestoreCountList } from './RestoreCountList';
 
-export function RestoreSuccess({ result }: { result: RestoreResult }) {
+export function RestoreSuccess({ result, addedPours }: { result: RestoreResult; addedPours: Pour[] }) {
   const { t } = useTranslation();
   const { openFilteredGallery } = useLogbookNavigation();
   return (
@@ -21,6 +23,9 @@ export function RestoreSuccess({ result }: { result: RestoreResult }) {
           message={t('backup.restore.doneMessage')}
         />
         {result.hasSettingsError && <Notice tone="error" message={t('backup.restore.settingsFailed')} />}
+        {addedPours.length >= STRIP_COVER_COUNT && (
+          <CoverStrip covers={addedPours.slice(-STRIP_COVER_COUNT).map(getCover)} />
+        )}
         <RestoreCountList counts={result.counts} />
       </ScrollContent>
       <ActionBar>
