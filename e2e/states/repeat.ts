@@ -15,10 +15,17 @@ async function openMultiplier(page: Page, title: string) {
   await pressButton(page, 'Other');
 }
 
-async function openWithReadFault(page: Page, faultName: 'suspendReads' | 'rejectReads') {
+/** Affects only the query for attempts, because Detail must load the pour first. */
+async function openWithAttemptsFault(page: Page, faultMode: 'suspend' | 'reject') {
+  await page.evaluate(mode => {
+    const { database } = previewServices;
+    const { selectRows } = database;
+    database.selectRows = (sql, parameters) => {
+      if (!sql.includes('attempt_group_id = ')) return selectRows(sql, parameters);
+      return mode === 'suspend' ? new Promise(() => {}) : Promise.reject(new Error('Injected read failure'));
+    };
+  }, faultMode);
   await openSamplePour(page, 'Blue Bloom');
-  await expectText(page, 'Pour again');
-  await page.evaluate(name => void previewServices.faults[name](), faultName);
   await pressButton(page, 'Pour again');
 }
 
@@ -95,12 +102,12 @@ export const REPEAT_STATES: ScreenState[] = [
   },
   {
     name: 'repeat-loading',
-    runSteps: page => openWithReadFault(page, 'suspendReads'),
+    runSteps: page => openWithAttemptsFault(page, 'suspend'),
     expectedText: 'Pour again',
   },
   {
     name: 'repeat-load-failed',
-    runSteps: page => openWithReadFault(page, 'rejectReads'),
+    runSteps: page => openWithAttemptsFault(page, 'reject'),
     expectedText: 'We couldn’t load this pour',
   },
   { name: 'repeat-guide', isMainState: true, runSteps: checkFirstPaints, expectedText: 'Scale reads 165 g' },

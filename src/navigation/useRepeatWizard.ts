@@ -19,11 +19,7 @@ export function useRepeatWizard() {
     dispatch(closeMixing());
     const routes = navigation.getState().routes.filter(route => !REPLACED_ROUTE_NAMES.includes(route.name));
     navigation.dispatch(
-      CommonActions.reset({
-        ...navigation.getState(),
-        index: routes.length,
-        routes: [...routes, { key: 'repeat-wizard', name: 'PourWizard' }],
-      }),
+      CommonActions.reset({ index: routes.length, routes: [...routes, { name: 'PourWizard' }] }),
     );
   };
 }

@@ -1,8 +1,6 @@
 export const repeat = {
   title: 'Pour again',
   loadError: 'We couldn’t load this pour',
-  missingTitle: 'This pour is gone',
-  missingMessage: 'It’s no longer in your logbook. Choose another one to repeat.',
   newSize: 'New size',
   sameSize: 'Same',
   otherSize: 'Other size',
@@ -14,9 +12,8 @@ export const repeat = {
   previousAmount: '{{amount}} →',
   houseMedium: 'To make {{name}}',
   houseMediumAmount: 'To make {{amount}} of {{name}}',
-  estimate: 'These amounts are an estimate: your recipe is in parts, and this size takes about {{amount}}.',
-  amountTooLarge:
-    '{{name}} would be {{amount}}, and a recipe line holds up to {{maxAmount}}. Go a little smaller.',
+  estimate: 'These amounts are an estimate: {{amount}} for this size, shared out by your parts.',
+  amountTooLarge: '{{name}} would be {{amount}}. Go smaller: the limit is {{maxAmount}}.',
   noRecipe:
     'This pour has no recipe to scale. Log it now with the same technique and tags, and add paints as you go.',
   logNow: 'Log it now',

@@ -9,7 +9,8 @@ import { isPerCupLine } from '../../models/cups';
 import type { Ingredient } from '../../models/ingredients';
 import { spacing } from '../../theme/layout';
 
-const MIN_LABEL_WIDTH = 96;
+const MIN_LABEL_WIDTH = 110;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 type IngredientRowProps = {
   ingredient: Ingredient;
@@ -21,7 +22,8 @@ type IngredientRowProps = {
 export function IngredientRow({ ingredient, runningTotal, isChecked, onToggle }: IngredientRowProps) {
   const { t } = useTranslation();
   const { formatAmount, formatLineName } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_REGULAR_WINDOW_WIDTH;
   const { line, amount, unit, isRatio } = ingredient;
 
   const details: string[] = [];
@@ -33,13 +35,18 @@ export function IngredientRow({ ingredient, runningTotal, isChecked, onToggle }:
   if (line.notes) details.push(line.notes);
 
   return (
-    <Touchable role="checkbox" aria-checked={isChecked} onPress={onToggle} style={styles.row}>
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={onToggle}
+      style={[styles.row, isCompact && styles.compactRow]}
+    >
       <Icon
         name={isChecked ? 'check-circle' : 'circle-outline'}
         color={isChecked ? 'success' : 'onSurfaceVariant'}
         size={30}
       />
-      <RecipeLineIcon line={line} />
+      <RecipeLineIcon line={line} size={isCompact ? 24 : 36} />
       <View style={styles.content}>
         <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           <AppText variant="bodyStrong">{formatLineName(line)}</AppText>
@@ -57,12 +64,13 @@ export function IngredientRow({ ingredient, runningTotal, isChecked, onToggle }:
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium, minHeight: 80, padding: 14 },
+  compactRow: { gap: spacing.small, minHeight: 68, padding: 10 },
   content: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.small,
+    columnGap: spacing.medium,
   },
   labels: { flexGrow: 1, flexShrink: 1 },
 });

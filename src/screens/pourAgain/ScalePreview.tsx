@@ -79,5 +79,11 @@ const styles = StyleSheet.create({
   panel: { flexDirection: 'row', justifyContent: 'center', padding: spacing.large, borderRadius: radii.card },
   column: { flex: 1, maxWidth: 180, alignItems: 'center' },
   preview: { justifyContent: 'flex-end', marginBottom: spacing.small },
-  factor: { minWidth: 60, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: spacing.large },
+  factor: {
+    alignSelf: 'flex-start',
+    minWidth: 60,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.large,
+  },
 });

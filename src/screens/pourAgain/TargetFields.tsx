@@ -8,6 +8,7 @@ import { QuantityField } from '../../components/QuantityField';
 import { SizeChip } from '../../components/SizeChip';
 import { SurfaceChoices } from '../../components/SurfaceChoices';
 import { SurfaceLengthFields } from '../../components/SurfaceLengthFields';
+import { TitleRow } from '../../components/TitleRow';
 import { hasSameSize, listRepeatSurfaces } from '../../models/commonSizes';
 import type { Surface } from '../../models/surface';
 import { useServices } from '../../services/platformContext';
@@ -46,9 +47,11 @@ export function SizeFields({ source, target }: { source: Surface; target: Repeat
       </FormField>
       {target.isCustom && (
         <>
+          <TitleRow variant="heading" title={t('surface.title')}>
+            <LengthUnitControl unit={input.unit} onChange={unit => setInput({ ...input, unit })} />
+          </TitleRow>
           <SurfaceChoices input={input} onChange={setInput} />
           <SurfaceLengthFields input={input} onChange={setInput} />
-          <LengthUnitControl unit={input.unit} onChange={unit => setInput({ ...input, unit })} />
         </>
       )}
     </>
