@@ -29,3 +29,7 @@ export function moveLineOrMix(recipe: Recipe, id: string, offset: MoveOffset): R
   const blocks = moveItemById(getRecipeBlocks(recipe), id, offset);
   return joinRecipeBlocks(blocks.map(block => ({ ...block, lines: moveItemById(block.lines, id, offset) })));
 }
+
+export function canMoveLineOrMix(recipe: Recipe, id: string, offset: MoveOffset): boolean {
+  return moveLineOrMix(recipe, id, offset).lines.some((line, index) => line !== recipe.lines[index]);
+}

@@ -8,6 +8,7 @@ export const recipe = {
   emptyMessage: 'Add your paints in the order you poured them, then any medium, additive or water.',
   orderHint: 'Listed in pouring order. Hold and drag to reorder.',
   move: 'Move {{name}}',
+  nameWithAmount: '{{name}} · {{amount}}',
   lineLimit: 'A recipe can hold up to {{maxCount}} lines. Remove some to add more.',
   picker: {
     search: 'Search paints',
@@ -20,7 +21,7 @@ export const recipe = {
     emptyTitle: 'No paints yet',
     emptyMessage: 'Add your first one. Once you save this pour, it will be here for the next.',
     noMatchesTitle: 'No paints match',
-    noMatchesMessage: 'Check the spelling, or add it as a new paint.',
+    noMatchesMessage: 'Check the spelling, or add it as new.',
     loadError: 'We couldn’t load your paints',
   },
   line: {
@@ -31,7 +32,6 @@ export const recipe = {
     ratioParts: 'Ratio parts',
     note: 'Note',
     labelPlaceholders: { medium: 'Which medium?', additive: 'Which additive?', water: 'Water' },
-    suggestionWithAmount: '{{label}} · {{amount}}',
     inEachCupHint: 'Goes into every cup of paint',
     remove: 'Remove from recipe',
     perCupRatio: '{{amount}} {{name}} to 1 part paint',
@@ -57,7 +57,6 @@ export const recipe = {
     title: 'Earlier mixes',
     search: 'Search mixes',
     searchPlaceholder: 'Mix name',
-    ingredient: '{{name}} {{amount}}',
     emptyTitle: 'No mixes yet',
     emptyMessage: 'Name one with “Link mix”. Once you save the pour, it will be here to use again.',
     noMatchesTitle: 'No mixes match',

@@ -17,6 +17,7 @@ import { formatNumberInput, parseQuantity } from '../../../utils/numberParsing';
 // A decimal keypad has no slash, so fractions are offered as chips.
 const FRACTIONS = ['¼', '⅓', '½', '⅔', '¾'];
 const FRACTION_UNITS: AmountUnit[] = ['oz', 'parts', 'tsp', 'tbsp', 'cup'];
+const MAX_CENTERED_TEXT_LENGTH = 4;
 
 type AmountFieldProps = { text: string; unit: AmountUnit; onChangeText: (text: string) => void };
 
@@ -67,7 +68,7 @@ export function AmountField({ text, unit, onChangeText }: AmountFieldProps) {
             <AppText
               color="onSurfaceVariant"
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              style={styles.unit}
+              style={[styles.unit, text.length <= MAX_CENTERED_TEXT_LENGTH && styles.centeringUnit]}
             >
               {t(`terms.amountUnits.${unit}`)}
             </AppText>
@@ -106,6 +107,7 @@ const styles = StyleSheet.create({
     fontSize: 28,
     textAlign: 'right',
   },
-  unit: { minWidth: '40%', paddingRight: spacing.extraSmall },
+  unit: { paddingRight: spacing.medium },
+  centeringUnit: { minWidth: '42%' },
   fractions: { alignItems: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
@@ -14,8 +14,8 @@ import { RecipeBlockCard, type PositionedBlock } from './RecipeBlockCard';
 import type { OpenRecipeSheet } from './recipeSheet';
 import { useRecipeEditor } from './useRecipeEditor';
 
-// Exceeds the distance at which scrolling starts, so the drag gesture does not capture a scroll.
-const DRAG_ACTIVATION_DISTANCE = 16;
+// The drag and scroll gestures compete. Scrolling must activate first, except while a row is held.
+const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 
 type DraggableRecipeListProps = { recipe: Recipe; header: ReactElement; onOpenSheet: OpenRecipeSheet };
 
@@ -32,6 +32,7 @@ export function DraggableRecipeList({ recipe, header, onOpenSheet }: DraggableRe
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { editRecipe } = useRecipeEditor();
+  const [isDragging, setIsDragging] = useState(false);
   const blocks = useMemo(() => getPositionedBlocks(recipe), [recipe]);
 
   const renderBlock = useCallback(
@@ -41,7 +42,13 @@ export function DraggableRecipeList({ recipe, header, onOpenSheet }: DraggableRe
     [onOpenSheet],
   );
 
+  function handleDragBegin() {
+    haptics.playSelection();
+    setIsDragging(true);
+  }
+
   function handleDragEnd({ from, to, data }: DragEndParams<PositionedBlock>) {
+    setIsDragging(false);
     if (from !== to) editRecipe(() => joinRecipeBlocks(data));
   }
 
@@ -50,8 +57,8 @@ export function DraggableRecipeList({ recipe, header, onOpenSheet }: DraggableRe
       data={blocks}
       keyExtractor={block => block.id}
       renderItem={renderBlock}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragBegin={() => haptics.playSelection()}
+      activationDistance={isDragging ? ACTIVATION_DISTANCES.dragging : ACTIVATION_DISTANCES.idle}
+      onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => haptics.playSelection()}
       onDragEnd={handleDragEnd}
       ListHeaderComponent={header}

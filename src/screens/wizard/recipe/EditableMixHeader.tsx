@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { MixHeader } from '../../../components/MixHeader';
 import { Touchable } from '../../../components/Touchable';
 import { useReorderActions } from '../../../components/useReorderActions';
@@ -29,7 +30,11 @@ export function EditableMixHeader({ mix, lines, onDrag, onOpenSheet }: EditableM
         style={styles.editButton}
         {...reorderActions}
       >
-        <MixHeader name={mix.name} lines={lines} />
+        <MixHeader
+          name={mix.name}
+          lines={lines}
+          trailing={<Icon name="pencil-outline" size={16} color="primary" />}
+        />
       </Touchable>
       <MoveButton id={mix.id} name={mix.name} color="primary" onDrag={onDrag} onOpenSheet={onOpenSheet} />
     </View>
@@ -37,6 +42,6 @@ export function EditableMixHeader({ mix, lines, onDrag, onOpenSheet }: EditableM
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', paddingRight: spacing.extraSmall },
-  editButton: { flex: 1, justifyContent: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.extraSmall },
+  editButton: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -29,7 +29,7 @@ export function LabelField({ recipe, line, text, onChange }: LabelFieldProps) {
   function formatSuggestion({ label, recentLine }: LabelSuggestion): string {
     if (!recentLine) return label;
     const amount = formatAmount(recentLine.amount, recentLine.amountUnit);
-    return t('recipe.line.suggestionWithAmount', { label, amount });
+    return t('recipe.nameWithAmount', { name: label, amount });
   }
 
   function applySuggestion({ label, recentLine }: LabelSuggestion) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -14,8 +14,11 @@ import { centeredColumn, spacing } from '../../../theme/layout';
 import type { OpenRecipeSheet } from './recipeSheet';
 import { useRecipeEditor } from './useRecipeEditor';
 
+const MIN_TWO_ROW_CHIPS_WIDTH = 360;
+
 export function RecipeHeader({ recipe, onOpenSheet }: { recipe: Recipe; onOpenSheet: OpenRecipeSheet }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { idGenerator } = useServices();
   const { showLineLimit } = useRecipeEditor();
   const showToast = useShowToast();
@@ -40,7 +43,7 @@ export function RecipeHeader({ recipe, onOpenSheet }: { recipe: Recipe; onOpenSh
           onPress={() => onOpenSheet({ type: 'paintPicker' })}
         />
       </TitleRow>
-      <ChipGroup>
+      <ChipGroup isScrollable={width / fontScale < MIN_TWO_ROW_CHIPS_WIDTH}>
         {NON_PAINT_KINDS.map(kind => (
           <Chip
             key={kind}

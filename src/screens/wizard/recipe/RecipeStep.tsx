@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { EmptyState } from '../../../components/EmptyState';
 import type { PourDraft } from '../../../models/draft';
 import { DraggableRecipeList } from './DraggableRecipeList';
@@ -38,7 +39,10 @@ export function RecipeStep({ draft: { recipe } }: { draft: PourDraft }) {
   return (
     <>
       {recipe.lines.length > 0 ? (
-        <DraggableRecipeList recipe={recipe} header={header} onOpenSheet={setOpenSheet} />
+        // Rows animate when they are added or removed, but not when the step changes.
+        <LayoutAnimationConfig skipEntering skipExiting>
+          <DraggableRecipeList recipe={recipe} header={header} onOpenSheet={setOpenSheet} />
+        </LayoutAnimationConfig>
       ) : (
         <>
           {header}
