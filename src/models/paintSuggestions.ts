@@ -1,4 +1,3 @@
-import { groupItems } from '../utils/arrays';
 import { normalizeText } from '../utils/textNormalization';
 import type { Paint } from './paint';
 import type { PaintInput } from './paintInput';
@@ -11,10 +10,15 @@ type NamedOption = { name: string; hex?: string | null };
 /** `key` is the normalized `name`. A brand has no `hex`. */
 export type PaintSuggestion = NamedOption & { key: string };
 
-/** Retains the first of the options that have the same normalized name. */
+/** Of the options that have the same normalized name, retains the first spelling and the first swatch. */
 function toSuggestions(options: NamedOption[]): PaintSuggestion[] {
-  const suggestions = options.map(option => ({ ...option, key: normalizeText(option.name) }));
-  return [...groupItems(suggestions, ({ key }) => key).values()].flatMap(group => group.slice(0, 1));
+  const suggestionsByKey = new Map<string, PaintSuggestion>();
+  for (const { name, hex } of options) {
+    const key = normalizeText(name);
+    const existing = suggestionsByKey.get(key);
+    suggestionsByKey.set(key, { key, name: existing?.name ?? name, hex: existing?.hex ?? hex });
+  }
+  return [...suggestionsByKey.values()];
 }
 
 export function listBrandSuggestions(libraryPaints: Paint[] = []): PaintSuggestion[] {

@@ -8,8 +8,8 @@ export const paints = {
   searchPlaceholder: 'Color or brand',
   sortOrder: 'Sort paints',
   sortOrders: { usage: 'Most used', name: 'Name' },
-  usage_one: '{{brand}} · {{count, number}} pour',
-  usage_other: '{{brand}} · {{count, number}} pours',
+  usage_one: '{{brand}} · {{count, number}}\u00A0pour',
+  usage_other: '{{brand}} · {{count, number}}\u00A0pours',
   buyPaint: 'Buy {{colorName}} again',
   linkFailed: 'That link wouldn’t open. Edit the paint to check it.',
   loadFailed: 'We couldn’t load your paints',
@@ -39,9 +39,10 @@ export const paints = {
   },
   edit: {
     title: 'Edit paint',
+    invalid: 'Check the marked fields, then save.',
     mergeTitle: 'Merge these paints?',
     mergeMessage:
-      'You already have {{colorName}} by {{brand}}. Recipes with this paint will use that one instead, with the same amounts. This can’t be undone.',
+      'You already have {{colorName}} by {{brand}}. Recipes with this paint will use that one instead, with the same amounts. It keeps any swatch and link it has. This can’t be undone.',
     merge: 'Merge paints',
   },
   fields: {
@@ -61,7 +62,7 @@ export const paints = {
     link: 'Purchase link',
     linkPlaceholder: 'Paste the shop’s web address',
     linkErrors: {
-      unsupportedScheme: 'Only web links work here. They start with https:// or http://.',
+      unsupportedScheme: 'Only web links work here, like example.com/teal.',
       malformed: 'Enter just the web address, like example.com/teal.',
       tooLong: 'Use a link of {{maxLength, number}} characters or fewer.',
     },

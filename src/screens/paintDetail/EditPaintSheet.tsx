@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Notice } from '../../components/Notice';
 import { PaintFields } from '../../components/PaintFields';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useModalController } from '../../components/useModalController';
@@ -31,12 +32,12 @@ export function EditPaintSheet({ paint, isLinkAutoFocused, onSaved, onClosed }: 
   const [input, setInput] = useState(() => createPaintInput(paint));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [mergeTarget, setMergeTarget] = useState<Paint | null>(null);
+  const values = parsePaintInput(input);
 
   async function savePaint() {
     // The keyboard could cover a field's error message or the merge dialog.
     Keyboard.dismiss();
     setIsSubmitted(true);
-    const values = parsePaintInput(input);
     if (!values) return;
     const result = await updatePaint({ id: paint.id, ...values }).unwrap();
     if (result.status === 'duplicate') return setMergeTarget(result.existingPaint);
@@ -45,6 +46,9 @@ export function EditPaintSheet({ paint, isLinkAutoFocused, onSaved, onClosed }: 
   }
 
   async function mergeIntoPaint(targetId: string) {
+    if (!values) return;
+    // A merge fills the empty values of the target from the stored source, so this edit is stored first.
+    await updatePaint({ ...paint, swatchHex: values.swatchHex, purchaseUrl: values.purchaseUrl }).unwrap();
     await mergePaints({ sourceId: paint.id, targetId }).unwrap();
     onSaved(targetId);
   }
@@ -57,6 +61,7 @@ export function EditPaintSheet({ paint, isLinkAutoFocused, onSaved, onClosed }: 
       footer={
         <>
           <WriteErrorNotice error={error} />
+          {isSubmitted && !values && <Notice tone="error" message={t('paints.edit.invalid')} />}
           <Button label={t('common.save')} isBusy={isRunning} onPress={() => runAction(savePaint)} />
         </>
       }

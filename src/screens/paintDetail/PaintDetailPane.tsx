@@ -11,7 +11,7 @@ import { CONTROL_HEIGHT, radii, spacing } from '../../theme/layout';
 import type { PaintAction } from './PaintActionModal';
 import { PaintOverview } from './PaintOverview';
 import { PaintPourGrid } from './PaintPourGrid';
-import { SwatchBanner, SwatchBar, SwatchCard } from './SwatchHeader';
+import { SWATCH_BANNER_HEIGHT, SwatchBanner, SwatchBar, SwatchCard } from './SwatchHeader';
 
 type PaintDetailPaneProps = {
   /** Must also be the `key` of the pane. */
@@ -82,7 +82,7 @@ export function PaintDetailPane({ paintId, onAction, onBack }: PaintDetailPanePr
 function PaintDetailSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={124} borderRadius={0} />
+      <SkeletonBlock height={SWATCH_BANNER_HEIGHT} borderRadius={0} />
       <View style={styles.skeletonBody}>
         <SkeletonBlock width="60%" height={32} />
         <SkeletonBlock width="40%" height={18} />

@@ -1,23 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useClearSelectionOnExit } from '../../navigation/useClearSelectionOnExit';
 import { useAppDispatch } from '../../store/hooks';
 import { setSelectedPaintId } from '../../store/selectionSlice';
-import { useIsSplitView } from '../../theme/layout';
 import { PaintActionModal, type PaintAction } from './PaintActionModal';
 import { PaintDetailPane } from './PaintDetailPane';
 
 export function PaintDetailScreen({ route, navigation }: RootScreenProps<'PaintDetail'>) {
   const { paintId } = route.params;
   const dispatch = useAppDispatch();
-  const isSplitView = useIsSplitView();
   const [action, setAction] = useState<PaintAction | null>(null);
-
-  useEffect(() => {
-    // After the window has widened, the detail pane of the Paints tab takes over the selection.
-    if (isSplitView) return;
-    return navigation.addListener('beforeRemove', () => dispatch(setSelectedPaintId(null)));
-  }, [navigation, dispatch, isSplitView]);
+  useClearSelectionOnExit(setSelectedPaintId);
 
   function showPaint(savedPaintId: string) {
     dispatch(setSelectedPaintId(savedPaintId));

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -16,8 +16,8 @@ import { useListPaintPoursInfiniteQuery } from '../../store/paintApi';
 import { radii, spacing } from '../../theme/layout';
 import { createRange } from '../../utils/arrays';
 
-const MIN_COLUMN_COUNT = 3;
-const MAX_COLUMN_WIDTH = 200;
+const MIN_COLUMN_COUNT = 2;
+const MAX_COLUMN_WIDTH = 175;
 const TILE_PADDING = spacing.extraSmall;
 const GRID_PADDING = spacing.screen - TILE_PADDING;
 
@@ -41,8 +41,9 @@ export function PaintPourGrid({ paint, header }: { paint: PaintSummary; header: 
   const { openPour } = useLogbookNavigation();
   const { data, isError, hasNextPage, fetchNextPage, refetch } = useListPaintPoursInfiniteQuery(paint.id);
   const pours = useMemo(() => data?.pages.flatMap(page => page.pours), [data]);
-  const [gridWidth, setGridWidth] = useState(0);
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(gridWidth / MAX_COLUMN_WIDTH));
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [gridWidth, setGridWidth] = useState(windowWidth);
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(gridWidth / (MAX_COLUMN_WIDTH * fontScale)));
 
   function renderFooter() {
     if (isError) {
@@ -70,7 +71,6 @@ export function PaintPourGrid({ paint, header }: { paint: PaintSummary; header: 
   return (
     <View onLayout={event => setGridWidth(event.nativeEvent.layout.width)} style={styles.grid}>
       <FlashList
-        testID="paint-pour-grid"
         data={pours}
         numColumns={columnCount}
         keyExtractor={pour => pour.id}

@@ -1,14 +1,17 @@
-import { colord } from 'colord';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
+import { ColorBands } from '../../components/ColorBands';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { IconButton } from '../../components/IconButton';
 import { PaintSwatch } from '../../components/PaintSwatch';
 import { radii, spacing } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';
+import { getAdjacentShade, isDarkColor } from '../../utils/colorContrast';
+
+export const SWATCH_BANNER_HEIGHT = 124;
 
 type SwatchProps = { hex: string | null; onEdit: () => void };
 
@@ -29,7 +32,7 @@ export function SwatchBar({ hex, children }: { hex: string | null; children: Rea
   const backgroundColor = hex ?? colors.surfaceVariant;
   return (
     <View style={[styles.bar, { backgroundColor, paddingTop: insets.top + spacing.small }]}>
-      <FocusedStatusBar isBackgroundDark={colord(backgroundColor).isDark()} />
+      <FocusedStatusBar isBackgroundDark={isDarkColor(backgroundColor)} />
       {children}
     </View>
   );
@@ -59,6 +62,8 @@ export function SwatchCard({ hex, onEdit }: SwatchProps) {
         { backgroundColor: hex ?? colors.surfaceVariant, borderColor: colors.swatchOutline },
       ]}
     >
+      {/* Without the bands, a paint that matches the background resembles an empty frame. */}
+      {hex && <ColorBands hexes={[hex, getAdjacentShade(hex)]} />}
       <IconButton
         icon="pencil-outline"
         variant="overlay"
@@ -78,16 +83,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.small,
   },
-  banner: { alignItems: 'center', minHeight: 124, borderBottomWidth: 1 },
+  banner: { alignItems: 'center', minHeight: SWATCH_BANNER_HEIGHT, borderBottomWidth: 1 },
   overscrollFill: { position: 'absolute', left: 0, right: 0 },
   card: {
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 220,
+    height: 220,
     marginHorizontal: spacing.screen,
     marginTop: spacing.medium,
     borderWidth: 1,
     borderRadius: radii.sheet,
+    overflow: 'hidden',
   },
   cardButton: { position: 'absolute', top: spacing.large, right: spacing.large },
 });

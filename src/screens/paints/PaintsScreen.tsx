@@ -56,19 +56,23 @@ export function PaintsScreen() {
   }
 
   function renderPane() {
-    if (panePaint) return <PaintDetailPane key={panePaint.id} paintId={panePaint.id} onAction={setAction} />;
     // The blank pane keeps the width of the list constant while it loads.
-    return !libraryPaints && !isError && <View />;
+    if (!panePaint) return !libraryPaints && !isError && <View />;
+    return (
+      <Screen>
+        <PaintDetailPane key={panePaint.id} paintId={panePaint.id} onAction={setAction} />
+      </Screen>
+    );
   }
 
   return (
-    <Screen>
+    <>
       <SplitView
         list={
-          <>
+          <Screen>
             <PaintsHeader libraryPaints={libraryPaints} query={query} onChangeQuery={setQuery} />
             {renderList()}
-          </>
+          </Screen>
         }
         detail={renderPane()}
       />
@@ -80,7 +84,7 @@ export function PaintsScreen() {
           onClosed={() => setAction(null)}
         />
       )}
-    </Screen>
+    </>
   );
 }
 

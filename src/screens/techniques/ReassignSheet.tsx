@@ -40,7 +40,9 @@ export function ReassignSheet({ technique, techniques, onClosed }: ReassignSheet
         role="radio"
         aria-checked={isChecked}
         technique={option}
-        trailing={isChecked ? <Icon name="check-circle" color="primary" /> : <Icon name="circle-outline" />}
+        trailing={
+          isChecked ? <Icon name="radiobox-marked" color="primary" /> : <Icon name="radiobox-blank" />
+        }
         onPress={() => setReplacementId(option.id)}
       />
     );

@@ -6,15 +6,12 @@ import { GoToButton } from '../../components/GoToButton';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { Section } from '../../components/Section';
+import { useRowDragProps } from '../../components/useRowDragProps';
 import { MAX_GO_TO_COUNT, type TechniqueSummary } from '../../models/technique';
-import { useServices } from '../../services/platformContext';
 import { centeredColumn, spacing } from '../../theme/layout';
 import { GoToRow } from './GoToRow';
 import { TechniqueRow } from './TechniqueRow';
 import { useGoToTechniques } from './useGoToTechniques';
-
-// Without a threshold, the drag gesture also captures scrolling and the back swipe.
-const DRAG_ACTIVATION_DISTANCE = 20;
 
 type TechniqueListProps = {
   techniques: TechniqueSummary[];
@@ -24,8 +21,8 @@ type TechniqueListProps = {
 /** Lists each technique once: the Go-To techniques as draggable rows, and the others below them. */
 export function TechniqueList({ techniques, onOpenMenu }: TechniqueListProps) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const { goToTechniques, saveGoToIds, toggleGoTo, moveGoTo } = useGoToTechniques(techniques);
+  const dragProps = useRowDragProps<TechniqueSummary>(rows => saveGoToIds(rows.map(row => row.id)));
   const otherTechniques = techniques.filter(technique => technique.goToOrder === null);
 
   function renderSection(title: string, sectionTechniques: TechniqueSummary[]) {
@@ -68,9 +65,7 @@ export function TechniqueList({ techniques, onOpenMenu }: TechniqueListProps) {
           onToggleGoTo={() => toggleGoTo(item.id)}
         />
       )}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragBegin={() => haptics.playSelection()}
-      onDragEnd={({ data }) => saveGoToIds(data.map(technique => technique.id))}
+      {...dragProps}
       ListHeaderComponent={
         <Section title={t('techniques.goToSection')} trailing={goToCount}>
           <AppText variant="secondary" color="onSurfaceVariant" style={styles.hint}>
