@@ -7,11 +7,23 @@ const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 // A capture without its photo is several times smaller.
 const MIN_IMAGE_BYTE_COUNT = 60_000;
 
+/** Sets event timestamps, so that the swipe velocity does not depend on the load of the machine. */
 async function swipePhoto(page) {
-  await page.getByRole('button', { name: 'Photo 1 of 3' }).hover({ position: { x: 340, y: 220 } });
-  await page.mouse.down();
-  await page.mouse.move(40, 220, { steps: 10 });
-  await page.mouse.up();
+  await page.getByRole('button', { name: 'Photo 1 of 3' }).hover();
+  const session = await page.context().newCDPSession(page);
+  const eventTypes = ['mousePressed', ...Array(8).fill('mouseMoved'), 'mouseReleased'];
+  const startSeconds = Date.now() / 1000;
+  for (const [index, type] of eventTypes.entries()) {
+    const position = { x: 340 - 30 * index, y: 220 };
+    const timestamp = startSeconds + index / 60;
+    await session.send('Input.dispatchMouseEvent', {
+      type,
+      timestamp,
+      button: 'left',
+      clickCount: 1,
+      ...position,
+    });
+  }
 }
 
 test.beforeEach(async ({ page }) => {

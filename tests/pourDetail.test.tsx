@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { View } from 'react-native';
 import {
   buildPaint,
   buildPaintLine,
@@ -13,6 +14,7 @@ import {
   enterText,
   flushUpdates,
   PHONE_SIZE,
+  pressAndroidBack,
   pressButton,
   renderApp,
   resizeWindow,
@@ -85,6 +87,16 @@ describe('pour detail', () => {
     await pressButton(/^Cobalt Teal/);
 
     expect(screen.getByRole('heading', { name: 'Cobalt Teal' })).toBeOnTheScreen();
+  });
+
+  it('closes the full-screen photo on Android Back', async () => {
+    await openDetail({ photos: [buildPhoto()] });
+    await pressButton('Photo 1 of 1');
+    const photo = screen.getByRole('img', { name: 'Photo 1 of 1' });
+
+    await pressAndroidBack();
+
+    expect(photo).not.toBeOnTheScreen();
   });
 
   it('clears the selection on Back', async () => {
@@ -227,6 +239,17 @@ describe('sharing', () => {
     await flushUpdates();
 
     expect(screen.getByRole('button', { name: 'Share image' })).toBeEnabled();
+  });
+
+  it('anchors the share sheet at the button', async () => {
+    const shareFile = jest.spyOn((await openDetail()).sharing, 'shareFile');
+    await pressButton('Share');
+    View.prototype.measureInWindow.mockImplementationOnce(onMeasure => onMeasure(20, 700, 350, 52));
+
+    await pressButton('Share image');
+
+    const anchor = { x: 20, y: 700, width: 350, height: 52 };
+    expect(shareFile).toHaveBeenCalledWith(expect.stringMatching(/\.jpg$/), 'image/jpeg', anchor);
   });
 
   it('displays a message when the share sheet fails', async () => {
