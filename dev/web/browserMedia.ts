@@ -1,3 +1,5 @@
+// react-native-view-shot imports this lazily, and the development server responds to that request with 404.
+import 'html2canvas-pro';
 import { captureRef } from 'react-native-view-shot';
 import type { DocumentPicker } from '../../src/services/documentPicker';
 import type { ImageEncoder } from '../../src/services/imageEncoder';
