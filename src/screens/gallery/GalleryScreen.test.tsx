@@ -44,6 +44,14 @@ async function selectSortOrder(label) {
 }
 
 describe('grid', () => {
+  it('opens the restore screen from the empty state', async () => {
+    await renderApp();
+
+    await pressButton('Restore from a backup');
+
+    expect(screen.getAllByRole('heading', { name: /^Restore/ })).not.toHaveLength(0);
+  });
+
   it('applies the selected sort order', async () => {
     await renderApp({ pours: POURS });
 

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BarChart } from 'react-native-gifted-charts';
 import {
   buildPaint,
   buildPour,
@@ -8,6 +9,7 @@ import {
 } from '../../../dev/testing/builders';
 import { enterText, pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { createRange } from '../../utils/arrays';
+import { ChartBars } from './ChartBars';
 
 const POURS = [
   buildPour({ title: 'Reef', rating: 5, techniqueId: 'bloom' }),
@@ -50,6 +52,22 @@ it('displays a mean of exactly 4.35 as 4.4', async () => {
   await renderInsights({ pours: createRange(20).map(index => buildPour({ rating: index < 7 ? 5 : 4 })) });
 
   expect(screen.getByLabelText('Average rating: 4.4')).toBeOnTheScreen();
+});
+
+it('draws a technique bar on a five-star scale that spans its track', async () => {
+  await renderInsights({ pours: POURS });
+  const track = screen
+    .getByLabelText(/^Dutch pour/)
+    .findByType(ChartBars)
+    .findByType('View');
+
+  fireEvent(track, 'layout', { nativeEvent: { layout: { width: 200, height: 14 } } });
+
+  expect(screen.UNSAFE_getByType(BarChart).props).toMatchObject({
+    data: [{ value: 3.5 }],
+    maxValue: 5,
+    height: 200,
+  });
 });
 
 it('states the number of techniques when the chart omits some', async () => {
