@@ -20,6 +20,13 @@ function createArchive(editManifest: (manifest: Manifest) => unknown = () => {})
   return Buffer.from(zipSync({ ...files, 'logbook.json': strToU8(JSON.stringify(manifest)) }));
 }
 
+function createArchiveWithRepeats(): Buffer {
+  return createArchive(({ pours }) => {
+    for (const number of [2, 3, 4])
+      pours.push({ ...pours[0], id: `repeat-${number}`, title: `Bloom ${number}` });
+  });
+}
+
 function createConflictingArchive(): Buffer {
   return createArchive(({ pours }) => {
     pours.push({ ...pours[0], id: 'added-pour' });
@@ -45,7 +52,7 @@ function createBackupSteps(buttonNames: string[], injectFault = () => {}) {
 
 function createRestoreState(name: string, expectedText: string, injectFault = () => {}): ScreenState {
   async function runSteps(page: Page) {
-    await selectArchive(page, createArchive());
+    await selectArchive(page, createArchiveWithRepeats());
     await expectText(page, 'What will be added');
     await page.evaluate(injectFault);
     await pressButton(page, 'Restore');
@@ -143,7 +150,7 @@ export const BACKUP_STATES: ScreenState[] = [
   {
     name: 'backup-restore-preview',
     parameters: EMPTY_LOGBOOK,
-    runSteps: page => selectArchive(page, createArchive()),
+    runSteps: page => selectArchive(page, createArchiveWithRepeats()),
     expectedText: 'What will be added',
   },
   {
@@ -196,7 +203,7 @@ export const BACKUP_STATES: ScreenState[] = [
   createBadFileState('backup-restore-invalid-record', 'pours[0].rating', () =>
     createArchive(({ pours }) => Object.assign(pours[0], { rating: 9 })),
   ),
-  createBadFileState('backup-restore-unsafe-path', 'has been altered', () =>
+  createBadFileState('backup-restore-unsafe-path', 'was altered', () =>
     createArchive(({ pours }) => Object.assign(pours[0].photos[0], { fileName: '../photo.jpg' })),
   ),
   createBadFileState('backup-restore-too-large', 'too large', () =>

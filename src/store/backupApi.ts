@@ -10,7 +10,7 @@ import { logbookApi, runWithServices } from './logbookApi';
 const lastBackupSchema = z.object({ createdAt: timestampSchema });
 
 type LastBackup = z.infer<typeof lastBackupSchema>;
-export type BackupStatus = LastBackup & { changedPourCount: number };
+type BackupStatus = LastBackup & { changedPourCount: number };
 
 async function readBackupStatus({ keyValueStorage, database }: Services): Promise<BackupStatus | null> {
   const lastBackup = await readStoredJson(keyValueStorage, 'lastBackup', lastBackupSchema);

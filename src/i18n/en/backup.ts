@@ -134,7 +134,7 @@ export const backup = {
     selectAnother: 'Choose another file',
     backupDate: 'Backup from {{date}}',
     additions: 'What will be added',
-    otherPours: ' and {{count, number}} more',
+    otherPours: 'and {{count, number}} more',
     tagCount: 'Tags',
     techniqueCount: 'Techniques and Go-Tos',
     settingsNote: 'Your logbook is empty, so the backup’s settings come back too.',
@@ -195,11 +195,11 @@ export const backup = {
         'It may have been cut short while downloading or copying, or locked with a password. Get a fresh copy and try again.',
     },
     newerVersion: {
-      title: 'Update to restore this backup',
+      title: 'Update to restore this',
       message: 'It was made by a newer version of Art Pour Logbook. Update the app, then try again.',
     },
     unsafePath: {
-      title: 'This backup has been altered',
+      title: 'This backup was altered',
       message:
         'A file name inside it points to another folder, so it isn’t safe to open. Use the original backup.',
     },

@@ -5,7 +5,7 @@ import type { RecordMerge } from './libraryMerge';
 import { getPhotoFileNames } from './photoFileNames';
 import type { RestorePlan } from './restorePlan';
 
-export type RestoreChanges = {
+type RestoreChanges = {
   /** The records to insert or overwrite. */
   records: Logbook;
   /** The photos that the logbook references after the restore. */

@@ -17,7 +17,7 @@ export function BackupStatusCard() {
   const pours = useListPoursInfiniteQuery(DEFAULT_GALLERY_QUERY).data?.pages[0]?.pours;
   return (
     <Card isPadded style={styles.card}>
-      <CoverStrip covers={pours ?? []} />
+      {pours?.length !== 0 && <CoverStrip covers={pours ?? []} />}
       <LastBackup />
       <AppText variant="secondary" color="onSurfaceVariant">
         {t('backup.intro')}

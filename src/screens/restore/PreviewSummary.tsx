@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -11,7 +12,7 @@ import { toDateString } from '../../utils/dates';
 import { hasAdditions, type RestorePreview } from '../../workflows/backup/previewRestore';
 import { RestoreCountList } from './RestoreCountList';
 
-const MAX_LISTED_TITLE_COUNT = 4;
+const MAX_LISTED_TITLE_COUNT = 3;
 
 export function PreviewSummary({ preview }: { preview: RestorePreview }) {
   const { t } = useTranslation();
@@ -45,12 +46,15 @@ export function PreviewSummary({ preview }: { preview: RestorePreview }) {
 function PourTitles({ pours }: { pours: Pour[] }) {
   const { t } = useTranslation();
   if (pours.length === 0) return null;
-  const titles = pours.slice(-MAX_LISTED_TITLE_COUNT).map(pour => pour.title);
-  const otherCount = pours.length - titles.length;
+  const latestPours = pours.slice(-MAX_LISTED_TITLE_COUNT).reverse();
+  const otherCount = pours.length - latestPours.length;
   return (
-    <AppText variant="secondary" color="onSurfaceVariant">
-      {titles.reverse().join(', ')}
-      {otherCount > 0 && t('backup.restore.otherPours', { count: otherCount })}
-    </AppText>
+    <ListGroup>
+      <ListRow
+        title={latestPours.map(pour => pour.title).join(', ')}
+        subtitle={otherCount > 0 ? t('backup.restore.otherPours', { count: otherCount }) : undefined}
+        leading={<Icon name="view-grid-outline" />}
+      />
+    </ListGroup>
   );
 }

@@ -6,7 +6,6 @@ import {
   createArchive,
   createArchiveOf,
   listTemporaryFiles,
-  previewArchive,
   readDeviceState,
   restoreArchive,
 } from '../../../dev/testing/backupHelpers';
