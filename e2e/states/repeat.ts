@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { enterText, expectText, pressButton, pressControl } from '../preview';
+import { enterText, pressButton, pressControl } from '../preview';
 import { openMixingGuide, openPourAgain, openSamplePour } from '../repeatSteps';
 import type { ScreenState } from '../screenState';
 import { advanceToStep, openWizardAtStep, selectSamplePhotos } from '../wizardSteps';
