@@ -4,8 +4,8 @@ import { enterText, expectText, openPreview, pressButton, test } from './preview
 import { openPour } from './states/detail';
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
-// A capture without its photo is several times smaller.
-const MIN_IMAGE_BYTE_COUNT = 60_000;
+// The photo accounts for most of the file, so a capture that lacks it is below this size.
+const MIN_IMAGE_BYTE_COUNT = 180_000;
 
 /** Sets event timestamps, so that the swipe velocity does not depend on the load of the machine. */
 async function swipePhoto(page) {

@@ -9,7 +9,7 @@ import {
   buildPourWithPaints,
   buildSale,
   buildTag,
-} from '../dev/testing/builders';
+} from '../../../dev/testing/builders';
 import {
   enterText,
   flushUpdates,
@@ -20,8 +20,8 @@ import {
   resizeWindow,
   selectDate,
   TABLET_SIZE,
-} from '../dev/testing/renderApp';
-import { deletePourRows, getPour } from '../src/database/pourRepository';
+} from '../../../dev/testing/renderApp';
+import { deletePourRows, getPour } from '../../database/pourRepository';
 
 async function openDetail(overrides = {}) {
   const pour = buildPourWithPaints([buildPaint({ colorName: 'Cobalt Teal' })], {
