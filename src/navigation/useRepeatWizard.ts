@@ -1,5 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import type { RepeatValues } from '../models/draft';
+import { useServices } from '../services/platformContext';
 import { startRepeatDraft } from '../store/draftThunks';
 import { useAppDispatch } from '../store/hooks';
 import { closeMixing } from '../store/mixingSlice';
@@ -12,14 +13,16 @@ const REPLACED_ROUTE_NAMES = ['PourAgain', 'MixingGuide', 'PourWizard'];
 export function useRepeatWizard() {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
+  const { idGenerator } = useServices();
 
   return function openRepeatWizard(values: RepeatValues) {
     // In this order, the draft is stored before the mixing session is removed.
     dispatch(startRepeatDraft(values));
     dispatch(closeMixing());
-    const routes = navigation.getState().routes.filter(route => !REPLACED_ROUTE_NAMES.includes(route.name));
-    navigation.dispatch(
-      CommonActions.reset({ index: routes.length, routes: [...routes, { name: 'PourWizard' }] }),
-    );
+    navigation.dispatch(state => {
+      const routes = state.routes.filter(route => !REPLACED_ROUTE_NAMES.includes(route.name));
+      const wizardRoute = { key: idGenerator.createId(), name: 'PourWizard' };
+      return CommonActions.reset({ ...state, index: routes.length, routes: [...routes, wizardRoute] });
+    });
   };
 }
