@@ -31,6 +31,7 @@ function createNativeProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,

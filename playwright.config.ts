@@ -17,6 +17,7 @@ function findChromium(): string {
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
+  workers: '100%',
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
