@@ -1,4 +1,4 @@
-import { toggleItem } from '../utils/arrays';
+import { removeItem } from '../utils/arrays';
 import type { ColorFamily } from '../utils/colorFamilies';
 import { normalizeText } from '../utils/textNormalization';
 import type { DateRange, GalleryQuery, PourFilters } from './galleryQuery';
@@ -26,17 +26,16 @@ export function hasSearchOrFilters({ searchText, filters }: GalleryQuery): boole
   return normalizeText(searchText) !== '' || listActiveFilters(filters).length > 0;
 }
 
-/** The second parameter must be an item of `listActiveFilters(filters)`. */
 export function removeActiveFilter(filters: PourFilters, { category, value }: ActiveFilter): PourFilters {
   switch (category) {
     case 'rating':
-      return { ...filters, ratings: toggleItem(filters.ratings, value) };
+      return { ...filters, ratings: removeItem(filters.ratings, value) };
     case 'technique':
-      return { ...filters, techniqueIds: toggleItem(filters.techniqueIds, value) };
+      return { ...filters, techniqueIds: removeItem(filters.techniqueIds, value) };
     case 'tag':
-      return { ...filters, tagIds: toggleItem(filters.tagIds, value) };
+      return { ...filters, tagIds: removeItem(filters.tagIds, value) };
     case 'color':
-      return { ...filters, colorFamilies: toggleItem(filters.colorFamilies, value) };
+      return { ...filters, colorFamilies: removeItem(filters.colorFamilies, value) };
     case 'status':
       return { ...filters, status: 'all' };
     case 'dateRange':

@@ -1,5 +1,5 @@
 import { roundAboveZero } from '../utils/rounding';
-import { MILLILITERS_PER_FLUID_OUNCE } from './settings';
+import { MILLILITERS_PER_FLUID_OUNCE } from './paintEstimate';
 import { CENTIMETERS_PER_INCH, type LengthUnit } from './surface';
 
 // Users enter coverage as square inches per fluid ounce (`in`), or as milliliters per 100 cm² (`cm`).

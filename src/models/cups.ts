@@ -1,13 +1,9 @@
 import { createIngredient, type Ingredient } from './ingredients';
-import { getPaintLines, type Recipe, type RecipeLine } from './recipe';
+import { getPaintLines, isPerCupLine, type Recipe, type RecipeLine } from './recipe';
 import { getRecipeGroups, getTotalQuantity, type Quantity } from './recipeGroups';
 import { roundAmount } from './scaling';
 
 type Cup = { name: string; ingredients: Ingredient[] };
-
-export function isPerCupLine(line: RecipeLine): boolean {
-  return line.kind !== 'paint' && line.isPerCup;
-}
 
 /** `paintTotal` is the paint in the cup of `line`, or null if there is none or it has mixed units. */
 function resolveCupLine(line: RecipeLine, paintTotal: Quantity | null): Ingredient {

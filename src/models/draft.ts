@@ -27,15 +27,20 @@ export const draftSessionSchema = z.object({
   soldOn: dateSchema.nullable(),
 });
 
+/** The values that a repeat takes from an earlier pour. */
+export const repeatValuesSchema = pourContentSchema.pick({
+  attemptGroupId: true,
+  title: true,
+  techniqueId: true,
+  recipe: true,
+  surface: true,
+  tags: true,
+});
+
 export type WizardStep = (typeof WIZARD_STEPS)[number];
 export type PourDraft = z.infer<typeof pourDraftSchema>;
 export type DraftSession = z.infer<typeof draftSessionSchema>;
-
-/** The values that a repeat takes from an earlier pour. */
-export type RepeatValues = Pick<
-  PourContent,
-  'attemptGroupId' | 'title' | 'techniqueId' | 'recipe' | 'surface' | 'tags'
->;
+export type RepeatValues = z.infer<typeof repeatValuesSchema>;
 
 type DraftValues = Partial<PourContent> & Pick<PourContent, 'id' | 'pourDate' | 'surface'>;
 
@@ -54,6 +59,10 @@ export function createDraft(values: DraftValues, decimalSeparator: DecimalSepara
     tags: values.tags ?? [],
     tagText: '',
   };
+}
+
+export function getDraftFileNames(session: DraftSession | null): string[] {
+  return session?.draft.photos.map(photo => photo.fileName) ?? [];
 }
 
 /** Returns null before the first step and after the last. */

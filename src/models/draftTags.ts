@@ -1,4 +1,4 @@
-import { collapseWhitespace, normalizeText } from '../utils/textNormalization';
+import { collapseWhitespace, isEquivalentText, normalizeText } from '../utils/textNormalization';
 import type { PourDraft } from './draft';
 import { TEXT_RULES, validateText } from './fields';
 import { MAX_TAG_COUNT, type Tag, type TagSummary } from './tag';
@@ -36,7 +36,7 @@ export function confirmTagText(
 ): TagInput {
   if (validateTagText({ tags, tagText })) return { tags, tagText };
   const newTags = getNewTagNames({ tags, tagText }).map(name => {
-    const storedTag = storedTags.find(tag => normalizeText(tag.name) === normalizeText(name));
+    const storedTag = storedTags.find(tag => isEquivalentText(tag.name, name));
     return { id: storedTag?.id ?? createId(), name: storedTag?.name ?? name };
   });
   return { tags: [...tags, ...newTags], tagText: '' };

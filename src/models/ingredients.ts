@@ -1,8 +1,7 @@
 import { groupItems, sumValues } from '../utils/arrays';
 import { MAX_QUANTITY_DECIMAL_COUNT } from '../utils/numberParsing';
 import { roundDecimal } from '../utils/rounding';
-import { normalizeText } from '../utils/textNormalization';
-import type { RecipeLine } from './recipe';
+import { getProductKey, type RecipeLine } from './recipe';
 import type { MeasureUnit } from './scaling';
 
 /** A recipe line with the amount to measure, which may be derived from the amount that `line` stores. */
@@ -32,8 +31,7 @@ export function hasAddableParts({ amount, unit, isRatio }: Ingredient): boolean 
 }
 
 function getTotalKey({ line, amount, unit, isRatio }: Ingredient): string {
-  const product = line.kind === 'paint' ? line.paint.id : normalizeText(line.label);
-  return JSON.stringify([line.kind, product, amount === null ? null : unit, isRatio ? amount : null]);
+  return JSON.stringify([getProductKey(line), amount === null ? null : unit, isRatio ? amount : null]);
 }
 
 /** Returns one total for each product and unit, in order of first use. */

@@ -30,8 +30,9 @@ export function getLabelSuggestions(
   const suggestionsByKey = new Map<string, LabelSuggestion>();
   for (const candidate of candidates) {
     const key = normalizeText(candidate.label);
-    if (key !== '' && key.includes(searchKey) && !suggestionsByKey.has(key))
+    if (key !== '' && key.includes(searchKey) && !suggestionsByKey.has(key)) {
       suggestionsByKey.set(key, candidate);
+    }
   }
   return [...suggestionsByKey.values()].slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -8,7 +8,7 @@ import {
 import { roundDecimal } from '../utils/rounding';
 import { collapseWhitespace } from '../utils/textNormalization';
 import { TEXT_RULES, validateText } from './fields';
-import { MAX_AMOUNT, type AmountUnit, type RecipeLine } from './recipe';
+import { isPerCupLine, MAX_AMOUNT, type AmountUnit, type RecipeLine } from './recipe';
 
 const METRIC_STEP = 5;
 
@@ -30,7 +30,7 @@ export function createLineInput(line: RecipeLine, decimalSeparator: DecimalSepar
     amountUnit: line.amountUnit,
     ratioParts: formatNumberInput(line.ratioParts, decimalSeparator),
     notes: line.notes,
-    isPerCup: line.kind !== 'paint' && line.isPerCup,
+    isPerCup: isPerCupLine(line),
     isAsNeeded: line.amount === null,
   };
 }

@@ -1,5 +1,12 @@
-import { normalizeText } from '../utils/textNormalization';
-import { getHouseMediums, type Mix, type PaintLine, type Recipe, type RecipeLine } from './recipe';
+import { isEquivalentText } from '../utils/textNormalization';
+import {
+  getHouseMediums,
+  usesHouseMedium,
+  type Mix,
+  type PaintLine,
+  type Recipe,
+  type RecipeLine,
+} from './recipe';
 import { copyRecipe } from './recipeCopy';
 import { canAppendLines, normalizeRecipe } from './recipeEditing';
 
@@ -12,15 +19,13 @@ function assignMixId(line: RecipeLine, mixId: string | null): RecipeLine {
 function relabelMediumLines(recipe: Recipe, renamedMix: Mix): RecipeLine[] {
   const houseMedium = getHouseMediums(recipe).find(mix => mix.id === renamedMix.id);
   if (!houseMedium) return recipe.lines;
-  return recipe.lines.map(line => {
-    if (line.kind !== 'medium' || line.mixId === houseMedium.id) return line;
-    const isReference = normalizeText(line.label) === normalizeText(houseMedium.name);
-    return isReference ? { ...line, label: renamedMix.name } : line;
-  });
+  return recipe.lines.map(line =>
+    usesHouseMedium(line, houseMedium) ? { ...line, label: renamedMix.name } : line,
+  );
 }
 
 export function findMixByName(recipe: Recipe, name: string): Mix | undefined {
-  return recipe.mixes.find(mix => normalizeText(mix.name) === normalizeText(name));
+  return recipe.mixes.find(mix => isEquivalentText(mix.name, name));
 }
 
 /** Returns the lines outside any mix and those of `mixId`, because a line belongs to at most one mix. */
@@ -62,7 +67,10 @@ export function getMixesAvailableForPaint(recipe: Recipe, paintId: string): Mix[
   return recipe.mixes.filter(mix => paintLines.every(line => line.mixId !== mix.id));
 }
 
-/** Appends a mix of another pour under new ids. Returns null if the result would exceed MAX_LINE_COUNT. */
+/**
+ * Appends a mix of another pour under new ids, unless `recipe` has a mix with its name.
+ * Returns null if the result would exceed MAX_LINE_COUNT.
+ */
 export function appendSavedMix(
   recipe: Recipe,
   { mix, lines }: { mix: Mix; lines: RecipeLine[] },

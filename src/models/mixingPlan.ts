@@ -1,5 +1,4 @@
-import { normalizeText } from '../utils/textNormalization';
-import { getCups, getExtraIngredients, isPerCupLine } from './cups';
+import { getCups, getExtraIngredients } from './cups';
 import {
   createIngredient,
   getIngredientTotals,
@@ -9,7 +8,15 @@ import {
   type IngredientTotal,
 } from './ingredients';
 import type { PaintEstimate } from './paintEstimate';
-import { getHouseMediums, getMixLines, getPaintLines, type Mix, type Recipe } from './recipe';
+import {
+  getHouseMediums,
+  getMixLines,
+  getPaintLines,
+  isPerCupLine,
+  usesHouseMedium,
+  type Mix,
+  type Recipe,
+} from './recipe';
 import { getTotalQuantity } from './recipeGroups';
 import { roundAmount, type MeasureUnit } from './scaling';
 
@@ -53,10 +60,7 @@ function divideEstimate(steps: MixingStep[], estimate: PaintEstimate): MixingSte
 
 /** Returns the measured amount of `houseMedium` that `steps` use, for each unit. */
 function getHouseMediumTotals(houseMedium: Mix, steps: MixingStep[]): Measure[] {
-  const name = normalizeText(houseMedium.name);
-  const uses = getIngredients(steps).filter(
-    ({ line }) => line.kind === 'medium' && normalizeText(line.label) === name,
-  );
+  const uses = getIngredients(steps).filter(({ line }) => usesHouseMedium(line, houseMedium));
   return getIngredientTotals(uses).flatMap(({ amount, unit }) =>
     amount === null || unit === 'parts' ? [] : { amount, unit },
   );
@@ -83,6 +87,15 @@ function createHouseMediumSteps(recipe: Recipe, houseMedium: Mix, laterSteps: Mi
   });
 }
 
+function prependHouseMediumSteps(recipe: Recipe, cupSteps: MixingStep[]): MixingStep[] {
+  const steps = [...cupSteps];
+  // In reverse order, because a house medium may be an ingredient of a later one.
+  for (const houseMedium of getHouseMediums(recipe).reverse()) {
+    steps.unshift(...createHouseMediumSteps(recipe, houseMedium, steps));
+  }
+  return steps;
+}
+
 function createCupSteps(recipe: Recipe): MixingStep[] {
   const cups = getCups(recipe);
   const steps: MixingStep[] = cups.map(cup => ({ kind: 'cup', ...cup }));
@@ -107,11 +120,7 @@ export function createMixingPlan(recipe: Recipe, surfaceEstimate: PaintEstimate 
   const isInParts = getTotalQuantity(getPaintLines(recipe.lines))?.amountUnit === 'parts';
   const estimate = isInParts ? surfaceEstimate : null;
   const cupSteps = estimate ? divideEstimate(createCupSteps(recipe), estimate) : createCupSteps(recipe);
-  // In reverse order, because a house medium may be an ingredient of a later one.
-  const steps = getHouseMediums(recipe).reduceRight(
-    (laterSteps, houseMedium) => [...createHouseMediumSteps(recipe, houseMedium, laterSteps), ...laterSteps],
-    cupSteps,
-  );
+  const steps = prependHouseMediumSteps(recipe, cupSteps);
   const totals = getIngredientTotals(cupSteps.flatMap(getCountedIngredients));
   return {
     steps: steps.map(moveUnmeasuredLast),

@@ -1,18 +1,11 @@
 import * as z from 'zod';
+import { repeatValuesSchema } from './draft';
 import type { Ingredient } from './ingredients';
 import { paintEstimateSchema } from './paintEstimate';
-import { pourContentSchema } from './pour';
 
 export const mixingSessionSchema = z.object({
   /** The repeat to log, with its recipe already scaled. */
-  values: pourContentSchema.pick({
-    attemptGroupId: true,
-    title: true,
-    techniqueId: true,
-    recipe: true,
-    surface: true,
-    tags: true,
-  }),
+  values: repeatValuesSchema,
   estimate: paintEstimateSchema.nullable(),
   stepIndex: z.int().nonnegative(),
   checkedKeys: z.array(z.string()),

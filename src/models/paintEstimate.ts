@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { MILLILITERS_PER_FLUID_OUNCE } from './settings';
 import type { Surface } from './surface';
 import { getSurfaceArea } from './surfaceArea';
+
+export const MILLILITERS_PER_FLUID_OUNCE = 29.5735295625;
 
 /** The unrounded volume of mixed paint that covers a surface. */
 export const paintEstimateSchema = z.object({ amount: z.number().positive(), unit: z.enum(['flOz', 'ml']) });

@@ -1,4 +1,4 @@
-import { collapseWhitespace, normalizeText } from '../utils/textNormalization';
+import { collapseWhitespace, isEquivalentText, normalizeText } from '../utils/textNormalization';
 import { getPaintKey, type Paint } from './paint';
 import { createPaintInput, type PaintInput } from './paintInput';
 import { listColorSuggestions, setColorName } from './paintSuggestions';
@@ -6,7 +6,7 @@ import { getPaintLines, type Recipe } from './recipe';
 import { STARTER_BRANDS } from './starterLists';
 
 function findBrandSpelling(brands: string[], text: string): string | undefined {
-  return brands.find(brand => normalizeText(brand) === normalizeText(text));
+  return brands.find(brand => isEquivalentText(brand, text));
 }
 
 /** Returns the paints of `recipe` that are not stored yet, then `libraryPaints`. */

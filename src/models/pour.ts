@@ -46,3 +46,7 @@ export type PourSummary = Pick<Pour, 'id' | 'title' | 'rating' | 'pourDate'> & C
 export function getCover({ photos, recipe }: Pick<Pour, 'photos' | 'recipe'>): Cover {
   return { coverFileName: photos[0]?.fileName ?? null, swatchHexes: getSwatchHexes(recipe.lines) };
 }
+
+export function getPhotoFileNames(pours: Pour[]): Set<string> {
+  return new Set(pours.flatMap(pour => pour.photos.map(photo => photo.fileName)));
+}

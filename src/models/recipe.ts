@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { isEquivalentText, normalizeText } from '../utils/textNormalization';
 import { createTextSchema, idSchema, TEXT_RULES } from './fields';
 import { paintSchema } from './paint';
 
@@ -53,6 +54,15 @@ export type RecipeLine = PaintLine | NonPaintLine;
 export type Mix = z.infer<typeof mixSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
 
+export function isPerCupLine(line: RecipeLine): boolean {
+  return line.kind !== 'paint' && line.isPerCup;
+}
+
+/** Two lines with equal keys use the same paint, medium, additive or water. */
+export function getProductKey(line: RecipeLine): string {
+  return `${line.kind}\n${line.kind === 'paint' ? line.paint.id : normalizeText(line.label)}`;
+}
+
 export function getPaintLines(lines: RecipeLine[]): PaintLine[] {
   return lines.filter(line => line.kind === 'paint');
 }
@@ -61,9 +71,16 @@ export function getMixLines(recipe: Recipe, mixId: string): RecipeLine[] {
   return recipe.lines.filter(line => line.mixId === mixId);
 }
 
-/** A house medium is a mix without paint. A medium line refers to it by using its name as the label. */
+/** A house medium is a mix without paint. */
 export function getHouseMediums(recipe: Recipe): Mix[] {
   return recipe.mixes.filter(mix => getPaintLines(getMixLines(recipe, mix.id)).length === 0);
+}
+
+/** A medium line refers to a house medium by using its name as the label. */
+export function usesHouseMedium(line: RecipeLine, houseMedium: Mix): boolean {
+  return (
+    line.kind === 'medium' && line.mixId !== houseMedium.id && isEquivalentText(line.label, houseMedium.name)
+  );
 }
 
 /** Returns the distinct paint swatches of `lines`, in order. */

@@ -1,4 +1,4 @@
-import { normalizeText } from '../utils/textNormalization';
+import { isEquivalentText } from '../utils/textNormalization';
 import { TEXT_RULES } from './fields';
 import type { Pour } from './pour';
 
@@ -20,16 +20,13 @@ function appendNumber(baseTitle: string, number: number): string {
   return codePoints.join('').trimEnd() + suffix;
 }
 
-function isSameTitle(first: string, second: string): boolean {
-  return normalizeText(first) === normalizeText(second);
-}
-
 /** Removes a number suffix only if `attempts` show it to be an attempt number, unlike that of "Studio 54". */
 function getBaseTitle(source: Source, attempts: Attempt[]): string {
   const { prefix, number } = splitTitle(source.title);
   const isPrefixShared = attempts.some(
     ({ title }) =>
-      title !== source.title && (isSameTitle(title, prefix) || isSameTitle(splitTitle(title).prefix, prefix)),
+      title !== source.title &&
+      (isEquivalentText(title, prefix) || isEquivalentText(splitTitle(title).prefix, prefix)),
   );
   // Applies when the original has been renamed or deleted.
   const isNumberedRepeat = source.id !== source.attemptGroupId && number <= attempts.length + 1;
@@ -41,7 +38,7 @@ export function getRepeatTitle(source: Source, attempts: Attempt[]): string {
   const baseTitle = getBaseTitle(source, attempts);
   const usedNumbers = attempts.flatMap(({ title }) => {
     const { number } = splitTitle(title);
-    return isSameTitle(title, appendNumber(baseTitle, number)) ? number : [];
+    return isEquivalentText(title, appendNumber(baseTitle, number)) ? number : [];
   });
   return appendNumber(baseTitle, Math.max(1, ...usedNumbers) + 1);
 }

@@ -1,4 +1,5 @@
-import { formatPriceInput, parsePrice, type NumberLocale } from '../utils/money';
+import { formatPriceInput, parsePrice } from '../utils/money';
+import type { NumberLocale } from '../utils/numberParsing';
 import { collapseWhitespace } from '../utils/textNormalization';
 import { TEXT_RULES, validateText } from './fields';
 import type { Pour } from './pour';

@@ -1,10 +1,9 @@
 import * as z from 'zod';
+import { MILLILITERS_PER_FLUID_OUNCE } from './paintEstimate';
 import { currencyCodeSchema } from './sale';
 import { CENTIMETERS_PER_INCH, LENGTH_UNITS } from './surface';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
-
-export const MILLILITERS_PER_FLUID_OUNCE = 29.5735295625;
 
 /** 1 US fl oz per 25 sq in, in ml/cm². */
 export const DEFAULT_COVERAGE_RATE = MILLILITERS_PER_FLUID_OUNCE / (25 * CENTIMETERS_PER_INCH ** 2);

@@ -43,7 +43,7 @@ export const STARTER_ADDITIVES = [
   'Flow aid',
 ];
 
-export type StarterColor = { name: string; hex: string };
+type StarterColor = { name: string; hex: string };
 
 /** The hex values are approximations, not manufacturers' data. */
 export const STARTER_COLORS: StarterColor[] = [

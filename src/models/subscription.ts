@@ -13,7 +13,7 @@ export type PlanId = (typeof PLAN_IDS)[number];
 /** `displayPrice` is the store-localized recurring price, and `price` its value in major units. */
 export type Plan = { id: PlanId; displayPrice: string; price: number };
 
-/** The result of a store check at the timestamp `checkedAt`. `planId` is null when inactive. */
+/** The result of an app store check at the timestamp `checkedAt`. `planId` is null when inactive. */
 export const entitlementSchema = z.object({
   active: z.boolean(),
   checkedAt: timestampSchema,
@@ -26,7 +26,7 @@ export function getOfflineExpiryTimestamp(entitlement: Entitlement): number {
   return entitlement.checkedAt + OFFLINE_ACCESS_MS;
 }
 
-/** Returns true if `entitlement` grants access at `timestamp` without another store check. */
+/** Returns true if `entitlement` grants access at `timestamp` without another app store check. */
 export function isEntitlementValid(entitlement: Entitlement | null, timestamp: number): boolean {
   if (!entitlement?.active) return false;
   const isClockRolledBack = timestamp < entitlement.checkedAt - MAX_CLOCK_ROLLBACK_MS;

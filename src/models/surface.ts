@@ -4,7 +4,6 @@ export const SURFACE_TYPES = ['canvas', 'panel', 'tile', 'vinylRecord', 'other']
 export const SURFACE_SHAPES = ['rectangle', 'square', 'circle', 'oval', 'other'] as const;
 export const LENGTH_UNITS = ['in', 'cm'] as const;
 
-export type SurfaceType = (typeof SURFACE_TYPES)[number];
 export type SurfaceShape = (typeof SURFACE_SHAPES)[number];
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
 
@@ -29,3 +28,7 @@ export const surfaceSchema = z
   );
 
 export type Surface = z.infer<typeof surfaceSchema>;
+
+export function createEmptySurface(unit: LengthUnit): Surface {
+  return { type: 'canvas', shape: 'rectangle', unit, width: null, height: null, diameter: null, depth: null };
+}

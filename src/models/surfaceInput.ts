@@ -8,11 +8,11 @@ import {
 import { roundAboveZero } from '../utils/rounding';
 import {
   CENTIMETERS_PER_INCH,
+  createEmptySurface,
   LENGTH_UNITS,
   MAX_LENGTH,
   SURFACE_SHAPES,
   SURFACE_TYPES,
-  type LengthUnit,
   type Surface,
   type SurfaceShape,
 } from './surface';
@@ -35,10 +35,6 @@ export type Dimension = 'width' | 'height' | 'diameter' | 'depth';
 
 export function getShapeDimensions(shape: SurfaceShape): Dimension[] {
   return shape === 'circle' ? ['diameter', 'depth'] : ['width', 'height', 'depth'];
-}
-
-export function createEmptySurface(unit: LengthUnit): Surface {
-  return { type: 'canvas', shape: 'rectangle', unit, width: null, height: null, diameter: null, depth: null };
 }
 
 export function createSurfaceInput(surface: Surface, decimalSeparator: DecimalSeparator): SurfaceInput {
@@ -88,7 +84,7 @@ export function parseLength(input: SurfaceInput, dimension: Dimension, decimalSe
 }
 
 /** Lengths that are invalid, or that the shape hides, become null. */
-export function parseValidLengths(input: SurfaceInput, decimalSeparator: DecimalSeparator): Surface {
+export function parsePartialSurface(input: SurfaceInput, decimalSeparator: DecimalSeparator): Surface {
   const surface = { ...createEmptySurface(input.unit), type: input.type, shape: input.shape };
   for (const dimension of getShapeDimensions(input.shape)) {
     const result = parseLength(input, dimension, decimalSeparator);
@@ -102,5 +98,5 @@ export function parseSurfaceInput(input: SurfaceInput, decimalSeparator: Decimal
   const isValid = getShapeDimensions(input.shape).every(
     dimension => parseLength(input, dimension, decimalSeparator).isValid,
   );
-  return isValid ? parseValidLengths(input, decimalSeparator) : null;
+  return isValid ? parsePartialSurface(input, decimalSeparator) : null;
 }

@@ -11,7 +11,7 @@ import {
 import { parseDraft } from '../models/draftValidation';
 import type { Pour } from '../models/pour';
 import { copyRecipe } from '../models/recipeCopy';
-import { createEmptySurface } from '../models/surfaceInput';
+import { createEmptySurface } from '../models/surface';
 import { readStoredJson } from '../services/keyValueStorage';
 import { toDateString } from '../utils/dates';
 import { deleteUnsavedPhotos } from '../workflows/deleteUnsavedPhotos';

@@ -7,12 +7,12 @@ import type { AppThunk } from './store';
 type CheckStatus = 'pending' | 'succeeded' | 'failed';
 
 export type PurchaseOutcome = PurchaseResult['status'] | 'purchaseFailed';
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'restoreFailed';
+export type RestorePurchasesOutcome = 'restored' | 'nothingToRestore' | 'restoreFailed';
 
 type EntitlementState = {
   entitlement: Entitlement | null;
   hasAccess: boolean;
-  /** The outcome of the latest store check since launch. */
+  /** The outcome of the latest app store check since launch. */
   checkStatus: CheckStatus;
 };
 
@@ -42,7 +42,7 @@ function updateAccess(entitlement: Entitlement | null, checkStatus: CheckStatus)
 export function applyStoreEntitlement(entitlement: Entitlement): AppThunk {
   return (dispatch, _getState, { keyValueStorage, crashReporter }) => {
     dispatch(updateAccess(entitlement, 'succeeded'));
-    // The store has confirmed the entitlement, so a failure to cache it must not deny access.
+    // The app store has confirmed the entitlement, so a failure to cache it must not deny access.
     keyValueStorage.setItem('entitlement', JSON.stringify(entitlement)).catch(crashReporter.reportError);
   };
 }
@@ -56,7 +56,7 @@ export function loadEntitlement(): AppThunk<Promise<void>> {
   };
 }
 
-/** If the store is unreachable, the cached entitlement decides access and retains its `checkedAt`. */
+/** If the app store is unreachable, the cached entitlement decides access and retains its `checkedAt`. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing }) => {
     const cachedEntitlement = selectEntitlementState(getState()).entitlement;
@@ -78,7 +78,7 @@ export function purchasePlan(planId: PlanId): AppThunk<Promise<PurchaseOutcome>>
   };
 }
 
-export function restorePurchases(): AppThunk<Promise<RestoreOutcome>> {
+export function restorePurchases(): AppThunk<Promise<RestorePurchasesOutcome>> {
   return async (dispatch, _getState, { billing }) => {
     const entitlement = await billing.restore().catch(() => null);
     if (!entitlement) return 'restoreFailed';

@@ -5,6 +5,7 @@ import {
   type PourFilters,
   type PourSortOrder,
 } from '../models/galleryQuery';
+import { removeItem } from '../utils/arrays';
 
 export const gallerySlice = createSlice({
   name: 'gallery',
@@ -25,10 +26,10 @@ export const gallerySlice = createSlice({
       state.filters = { ...EMPTY_FILTERS, ...action.payload };
     },
     removeTagFilter({ filters }, action: PayloadAction<string>) {
-      filters.tagIds = filters.tagIds.filter(tagId => tagId !== action.payload);
+      filters.tagIds = removeItem(filters.tagIds, action.payload);
     },
     removeTechniqueFilter({ filters }, action: PayloadAction<string>) {
-      filters.techniqueIds = filters.techniqueIds.filter(techniqueId => techniqueId !== action.payload);
+      filters.techniqueIds = removeItem(filters.techniqueIds, action.payload);
     },
   },
   selectors: {

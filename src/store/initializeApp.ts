@@ -1,4 +1,5 @@
 import { migrateDatabase } from '../database/migrations';
+import { getDraftFileNames } from '../models/draft';
 import { deleteOrphanedPhotos } from '../workflows/deleteOrphanedPhotos';
 import { selectDraftSession } from './draftSlice';
 import { loadRecoveredDraft } from './draftThunks';
@@ -27,9 +28,10 @@ export function initializeApp(): AppThunk<Promise<void>> {
       crashReporter.reportError(error);
       return;
     }
+    // A new database references no photo, so the cleanup would delete every existing file.
     if (isNewDatabase) return;
-    const getDraftFileNames = () =>
-      selectDraftSession(getState())?.draft.photos.map(photo => photo.fileName) ?? [];
-    deleteOrphanedPhotos(services, getDraftFileNames).catch(crashReporter.reportError);
+    deleteOrphanedPhotos(services, () => getDraftFileNames(selectDraftSession(getState()))).catch(
+      crashReporter.reportError,
+    );
   };
 }

@@ -39,8 +39,8 @@ export const mixingSlice = createSlice({
     },
   },
   selectors: {
-    selectMixingSession: state => (state.status === 'closed' ? null : state.session),
-    selectDisplayedMixingSession: state => state.session,
+    selectMixingRecoveryCopy: state => (state.status === 'closed' ? null : state.session),
+    selectMixingSession: state => state.session,
     selectRecoveredMixingSession: state => (state.status === 'recovered' ? state.session : null),
     selectIsMixingGuideOpen: state => state.status === 'open',
   },
@@ -50,8 +50,8 @@ const { recoverMixing } = mixingSlice.actions;
 export const { startMixing, resumeMixing, setMixingStep, toggleIngredient, closeMixing } =
   mixingSlice.actions;
 export const {
+  selectMixingRecoveryCopy,
   selectMixingSession,
-  selectDisplayedMixingSession,
   selectRecoveredMixingSession,
   selectIsMixingGuideOpen,
 } = mixingSlice.selectors;

@@ -13,10 +13,10 @@ export function createPersistenceMiddleware<State>(
     const result = next(action);
     const value = selectValue(store.getState());
     if (value !== previousValue) {
-      const write = value
+      const pendingWrite = value
         ? keyValueStorage.setItem(key, JSON.stringify(value))
         : keyValueStorage.removeItem(key);
-      write.catch(crashReporter.reportError);
+      pendingWrite.catch(crashReporter.reportError);
     }
     return result;
   };

@@ -5,18 +5,10 @@ import {
   type PourCursor,
   type PourPage,
 } from '../database/galleryRepository';
-import {
-  countPoursChangedSince,
-  getLatestSurface,
-  getPour,
-  listAttemptPours,
-  ratePour,
-  type PourRating,
-} from '../database/pourRepository';
+import { getPour, listAttemptPours, ratePour, type PourRating } from '../database/pourRepository';
 import { deleteSale, saveSale, type PourSale } from '../database/saleRepository';
 import type { GalleryQuery } from '../models/galleryQuery';
 import type { Pour, PourContent, PourDetail, PourSummary } from '../models/pour';
-import type { Surface } from '../models/surface';
 import { deletePour } from '../workflows/deletePour';
 import { savePour } from '../workflows/savePour';
 import {
@@ -34,10 +26,8 @@ export const pourApi = logbookApi.injectEndpoints({
     ),
     countPours: builder.query<number, GalleryQuery>(createQueryOptions(countPours)),
     getPour: builder.query<PourDetail | null, string>(createQueryOptions(getPour)),
-    getLatestSurface: builder.query<Surface | null, void>(createQueryOptions(getLatestSurface)),
     listAttempts: builder.query<PourSummary[], string>(createQueryOptions(listAttempts)),
     listAttemptPours: builder.query<Pour[], string>(createQueryOptions(listAttemptPours)),
-    countPoursChangedSince: builder.query<number, number>(createQueryOptions(countPoursChangedSince)),
     savePour: builder.mutation<string, PourContent>(createMutationOptions(savePour)),
     deletePour: builder.mutation<null, string>(createVoidMutationOptions(deletePour)),
     ratePour: builder.mutation<null, PourRating>(
@@ -62,11 +52,8 @@ export const {
   useListPoursInfiniteQuery,
   useCountPoursQuery,
   useGetPourQuery,
-  useGetLatestSurfaceQuery,
   useListAttemptsQuery,
   useListAttemptPoursQuery,
-  useCountPoursChangedSinceQuery,
-  useSavePourMutation,
   useDeletePourMutation,
   useRatePourMutation,
   useSaveSaleMutation,

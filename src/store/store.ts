@@ -10,7 +10,7 @@ import { draftSlice, selectDraftRecoveryCopy } from './draftSlice';
 import { entitlementSlice } from './entitlementSlice';
 import { gallerySlice } from './gallerySlice';
 import { logbookApi } from './logbookApi';
-import { mixingSlice, selectMixingSession } from './mixingSlice';
+import { mixingSlice, selectMixingRecoveryCopy } from './mixingSlice';
 import { createPersistenceMiddleware } from './persistenceMiddleware';
 import { selectionSlice } from './selectionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -41,7 +41,7 @@ export function createStore(services: Services) {
       }).concat(
         logbookApi.middleware,
         createPersistenceMiddleware(services, 'draft', selectDraftRecoveryCopy),
-        createPersistenceMiddleware(services, 'mixingSession', selectMixingSession),
+        createPersistenceMiddleware(services, 'mixingSession', selectMixingRecoveryCopy),
       ),
   });
 }

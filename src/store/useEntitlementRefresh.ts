@@ -4,7 +4,7 @@ import { useServices } from '../services/platformContext';
 import { applyStoreEntitlement, refreshEntitlement } from './entitlementSlice';
 import { useAppDispatch } from './hooks';
 
-/** Checks the store at launch and on each return to the foreground, and applies completed purchases. */
+/** Checks the app store at launch and on each return to the foreground, and applies completed purchases. */
 export function useEntitlementRefresh(): void {
   const dispatch = useAppDispatch();
   const { billing } = useServices();

@@ -2,9 +2,14 @@ export function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+/** Returns a copy of `items` without `item`. */
+export function removeItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.filter(candidate => candidate !== item);
+}
+
 /** Returns `items` without `item` if it is present, and with `item` appended otherwise. */
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter(candidate => candidate !== item) : [...items, item];
+  return items.includes(item) ? removeItem(items, item) : [...items, item];
 }
 
 /** Returns a copy of `items` with one item moved. `toIndex` is clamped to the array bounds. */

@@ -1,11 +1,9 @@
 import { unparse } from 'papaparse';
 import { createRange } from './arrays';
-import type { DecimalSeparator } from './numberParsing';
+import { formatNumberInput, type NumberLocale } from './numberParsing';
 
 /** A string is user text. `verbatim` is a generated date or id, which is written without escaping. */
 export type CsvCell = string | number | null | { verbatim: string };
-
-type CsvLocale = { languageTag: string; decimalSeparator: DecimalSeparator };
 
 /** Without it, Excel decodes the file with the system code page. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -40,12 +38,12 @@ function escapeText(text: string, monthNames: string[]): string {
 }
 
 /** Returns CSV in the dialect that Excel reads in the given locale. */
-export function formatCsv(rows: CsvCell[][], { languageTag, decimalSeparator }: CsvLocale): string {
+export function formatCsv(rows: CsvCell[][], { languageTag, decimalSeparator }: NumberLocale): string {
   const monthNames = ['en-US', languageTag].flatMap(getMonthNames);
 
   function formatCell(cell: CsvCell): string {
     if (typeof cell === 'string') return escapeText(cell, monthNames);
-    if (typeof cell === 'number') return String(cell).replace('.', decimalSeparator);
+    if (typeof cell === 'number') return formatNumberInput(cell, decimalSeparator);
     return cell?.verbatim ?? '';
   }
 

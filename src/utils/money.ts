@@ -1,12 +1,11 @@
 import { normalizeDigits } from 'numeric-quantity';
 import { getCurrencyDecimalCount, isCurrencyCode, toMajorUnits } from './currencies';
-import { parseNumber, type DecimalSeparator, type NumberErrorCode } from './numberParsing';
+import { parseNumber, type NumberErrorCode, type NumberLocale } from './numberParsing';
 import type { Result } from './result';
 
 /** In major units. */
 export const MAX_PRICE = 1_000_000_000;
 
-export type NumberLocale = { languageTag: string; decimalSeparator: DecimalSeparator };
 export type PriceErrorCode = NumberErrorCode | 'currencyMismatch';
 
 // International English distinguishes currencies that share a sign, as in "US$" and "CA$".

@@ -2,6 +2,7 @@ import { normalizeDigits, numericQuantity } from 'numeric-quantity';
 import type { Result } from './result';
 
 export type DecimalSeparator = '.' | ',';
+export type NumberLocale = { languageTag: string; decimalSeparator: DecimalSeparator };
 
 export type NumberErrorCode =
   | 'required'
@@ -13,22 +14,27 @@ export type NumberErrorCode =
   | 'tooLarge'
   | 'tooManyDecimals';
 
-export type NumberResult = Result<number, NumberErrorCode>;
+type NumberResult = Result<number, NumberErrorCode>;
 
 type NumberRule = { decimalSeparator: DecimalSeparator; maxValue: number; maxDecimalCount: number };
 
 export const MAX_QUANTITY_DECIMAL_COUNT = 4;
 
+/** Matches "1/2", "2 1/2", "2-1/2", "¾" and "2½". */
 const FRACTION_PATTERN = /^(\d+[ -])?\d+ ?[/⁄] ?\d+$|^\d* ?[¼-¾⅐-⅞]$/;
+/** Matches "3-4" and "3 to 4". */
 const RANGE_PATTERN = /\d ?([-–—]|to) ?[.,]?\d/;
+/** Matches digits that are ungrouped or grouped by one separator, as in "1 200" and "1,20,000". */
 const INTEGER_PATTERN = /^\d*$|^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;
 const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 
 /** Returns the index of the decimal separator in `text`, or -1 if every separator groups thousands. */
 function findDecimalIndex(text: string, localeSeparator: DecimalSeparator): number {
   const lastIndex = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
+  if (lastIndex === -1) return -1;
   const separator = text.charAt(lastIndex);
-  if (text.indexOf(separator) !== lastIndex) return -1;
+  const isRepeated = text.indexOf(separator) !== lastIndex;
+  if (isRepeated) return -1;
   // "1,200" is 1200 or 1.2, depending on the locale.
   const isAmbiguous = /^[1-9]\d*[.,]\d{3}$/.test(text);
   return isAmbiguous && separator !== localeSeparator ? -1 : lastIndex;
@@ -58,11 +64,13 @@ export function parseNumber(input: string, rule: NumberRule): NumberResult {
     : parseDecimal(text, rule.decimalSeparator);
 
   if (isFraction && !Number.isFinite(value)) return { isValid: false, errorCode: 'zeroDenominator' };
-  if (Number.isNaN(value))
+  if (Number.isNaN(value)) {
     return { isValid: false, errorCode: RANGE_PATTERN.test(text) ? 'range' : 'notNumber' };
+  }
   if (value > rule.maxValue) return { isValid: false, errorCode: 'tooLarge' };
-  if (Number(value.toFixed(rule.maxDecimalCount)) !== value)
+  if (Number(value.toFixed(rule.maxDecimalCount)) !== value) {
     return { isValid: false, errorCode: 'tooManyDecimals' };
+  }
   return { isValid: true, value };
 }
 

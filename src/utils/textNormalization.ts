@@ -33,6 +33,11 @@ export function normalizeText(text: string): string {
     .normalize('NFC');
 }
 
+/** Returns true if the texts differ only in ways that normalizeText removes. */
+export function isEquivalentText(first: string, second: string): boolean {
+  return normalizeText(first) === normalizeText(second);
+}
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }

@@ -69,24 +69,31 @@ export function mergeBackupPaints(localPaints: Paint[], backupPaints: Paint[]): 
   }));
 }
 
-/** The backup's Go-To techniques follow the local ones, up to MAX_GO_TO_COUNT. */
+/** Returns `goToOrder` by technique id. `backupGoTos` follow `localGoTos`, up to MAX_GO_TO_COUNT. */
+function mergeGoToOrders(localGoTos: Technique[], backupGoTos: Technique[]): Map<string, number | null> {
+  const orderOffset = (localGoTos.at(-1)?.goToOrder ?? -1) + 1;
+  const goToOrders = new Map(localGoTos.map(({ id, goToOrder }) => [id, goToOrder]));
+  for (const { id, goToOrder } of backupGoTos) {
+    if (goToOrders.size < MAX_GO_TO_COUNT && !goToOrders.has(id)) {
+      goToOrders.set(id, orderOffset + (goToOrder ?? 0));
+    }
+  }
+  return goToOrders;
+}
+
 export function mergeBackupTechniques(
   localTechniques: Technique[],
   backupTechniques: Technique[],
 ): RecordMerge<Technique> {
   // Only a migration creates a curated technique, because one can never be renamed or deleted.
   const customTechniques = backupTechniques.map(item => ({ ...item, isCurated: false, goToOrder: null }));
+  // The first merge only resolves ids, which the Go-To order requires. The second applies that order.
   const { getRecord } = mergeRecords(localTechniques, customTechniques, getNameKey);
-
-  const localGoTos = getGoToTechniques(localTechniques);
-  const orderOffset = (localGoTos.at(-1)?.goToOrder ?? -1) + 1;
-  const goToOrders = new Map(localGoTos.map(({ id, goToOrder }) => [id, goToOrder]));
-  for (const technique of getGoToTechniques(backupTechniques)) {
-    const { id } = getRecord(technique.id);
-    if (goToOrders.size < MAX_GO_TO_COUNT && !goToOrders.has(id)) {
-      goToOrders.set(id, orderOffset + (technique.goToOrder ?? 0));
-    }
-  }
+  const backupGoTos = getGoToTechniques(backupTechniques).map(technique => ({
+    ...technique,
+    id: getRecord(technique.id).id,
+  }));
+  const goToOrders = mergeGoToOrders(getGoToTechniques(localTechniques), backupGoTos);
 
   const orderedTechniques = customTechniques.map(technique => ({
     ...technique,

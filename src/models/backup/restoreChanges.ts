@@ -1,8 +1,7 @@
 import type { Logbook } from '../logbook';
-import type { Pour } from '../pour';
+import { getPhotoFileNames, type Pour } from '../pour';
 import { getPaintLines } from '../recipe';
 import type { RecordMerge } from './libraryMerge';
-import { getPhotoFileNames } from './photoFileNames';
 import type { RestorePlan } from './restorePlan';
 
 type RestoreChanges = {

@@ -43,7 +43,8 @@ export function traceAmountOrigins(attempt: Pour, attempts: Pour[]): Map<string,
   if (!source) return originIds;
 
   const sourceOriginIds = traceAmountOrigins(source.pour, attempts);
-  for (const { earlier, later } of source.equalPairs)
+  for (const { earlier, later } of source.equalPairs) {
     originIds.set(later.id, sourceOriginIds.get(earlier.id) ?? earlier.id);
+  }
   return originIds;
 }

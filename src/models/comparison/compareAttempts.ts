@@ -27,15 +27,16 @@ export type Comparison = {
   orderChange: Pair<RecipeLine[]> | null;
 };
 
-function getSize({ shape, unit, width, height, diameter, depth }: Surface) {
-  const lengths = [width, height, diameter, depth].map(length => length && { length, unit });
+/** The result omits the unit of a missing length, and equates a square with a rectangle of the same size. */
+function getComparableSize({ shape, unit, width, height, diameter, depth }: Surface) {
+  const lengths = [width, height, diameter, depth].map(length => (length === null ? null : { length, unit }));
   return { lengths, shape: shape === 'square' && width !== null ? 'rectangle' : shape };
 }
 
 const PROPERTY_SELECTORS: Record<ComparedProperty, (pour: Pour) => unknown> = {
   technique: pour => pour.techniqueId,
   surfaceType: pour => pour.surface.type,
-  size: pour => getSize(pour.surface),
+  size: pour => getComparableSize(pour.surface),
 };
 
 function getOrderChange(earlierLines: RecipeLine[], linePairs: LinePair[]): Comparison['orderChange'] {

@@ -1,21 +1,17 @@
 import { pairItems } from '../../utils/pairItems';
 import { normalizeText } from '../../utils/textNormalization';
-import { getMixLines, type Mix, type Recipe, type RecipeLine } from '../recipe';
+import { getMixLines, getProductKey, isPerCupLine, type Mix, type Recipe, type RecipeLine } from '../recipe';
 
 export type Pair<Value> = { earlier: Value; later: Value };
 
 /** One ingredient in two recipes. `isMoved` is true if its mix or its `isPerCup` value differs. */
 export type LinePair = Pair<RecipeLine> & { isMoved: boolean };
 
-function getIngredientKey(line: RecipeLine): string {
-  return `${line.kind}\n${line.kind === 'paint' ? line.paint.id : normalizeText(line.label)}`;
-}
-
 function createMixEntries(recipe: Recipe) {
   return recipe.mixes.map(mix => ({
     mix,
     nameKey: normalizeText(mix.name),
-    contentKey: getMixLines(recipe, mix.id).map(getIngredientKey).sort().join('\n'),
+    contentKey: getMixLines(recipe, mix.id).map(getProductKey).sort().join('\n'),
   }));
 }
 
@@ -32,21 +28,22 @@ export function pairMixes(earlier: Recipe, later: Recipe): Pair<Mix>[] {
   }));
 }
 
+/** `groupKey` is equal for the lines of one mix, for all per-cup lines, and for all other lines. */
 function createLineEntry(line: RecipeLine, mixId: string | null) {
-  const isPerCup = line.kind !== 'paint' && line.isPerCup;
-  return { line, groupKey: mixId ?? `isPerCup=${isPerCup}` };
+  return { line, groupKey: mixId ?? `isPerCup=${isPerCupLine(line)}` };
 }
 
 /** Returns the lines that both recipes have, in the order of `later`. */
 export function pairLines(earlier: Recipe, later: Recipe): LinePair[] {
   const laterMixIds = new Map(pairMixes(earlier, later).map(pair => [pair.earlier.id, pair.later.id]));
+  // An earlier mix takes the id of its paired mix, so that the lines of both have one groupKey.
   const earlierEntries = earlier.lines.map(line =>
-    createLineEntry(line, line.mixId && (laterMixIds.get(line.mixId) ?? line.mixId)),
+    createLineEntry(line, line.mixId === null ? null : (laterMixIds.get(line.mixId) ?? line.mixId)),
   );
   const laterEntries = later.lines.map(line => createLineEntry(line, line.mixId));
   const pairedEntries = pairItems(earlierEntries, laterEntries, [
-    entry => `${getIngredientKey(entry.line)}\n${entry.groupKey}`,
-    entry => getIngredientKey(entry.line),
+    entry => `${getProductKey(entry.line)}\n${entry.groupKey}`,
+    entry => getProductKey(entry.line),
   ]);
   return laterEntries.flatMap(entry => {
     const earlierEntry = pairedEntries.get(entry);

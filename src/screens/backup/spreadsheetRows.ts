@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Logbook } from '../../models/logbook';
 import type { Pour } from '../../models/pour';
-import { getPaintLines, type RecipeLine } from '../../models/recipe';
+import { getPaintLines, isPerCupLine, type RecipeLine } from '../../models/recipe';
 import type { Sale } from '../../models/sale';
 import type { CsvCell } from '../../utils/csv';
 import { toMajorUnits } from '../../utils/currencies';
@@ -69,10 +69,7 @@ function getRecipeRows(t: TFunction, { pours }: Logbook): CsvCell[][] {
       ({ line }) => (line.amount === null ? null : t(`terms.amountUnits.${line.amountUnit}`)),
     ],
     [t('backup.columns.ratioParts'), ({ line }) => line.ratioParts],
-    [
-      t('terms.inEachCup'),
-      ({ line }) => (line.kind !== 'paint' && line.isPerCup ? t('backup.cells.yes') : null),
-    ],
+    [t('terms.inEachCup'), ({ line }) => (isPerCupLine(line) ? t('backup.cells.yes') : null)],
     [t('backup.columns.notes'), ({ line }) => line.notes],
   ]);
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { RecipeLineIcon } from '../../components/RecipeLineIcon';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { LineChange } from '../../models/comparison/compareAttempts';
-import type { Mix, RecipeLine } from '../../models/recipe';
+import { isPerCupLine, type Mix, type RecipeLine } from '../../models/recipe';
 import { ChangeRow } from './ChangeRow';
 
 /** `mixes` holds the mixes of both attempts. */
@@ -13,7 +13,7 @@ export function LineChangeRow({ change, mixes }: { change: LineChange; mixes: Mi
   function formatGroup(line: RecipeLine): string {
     const mix = mixes.find(candidate => candidate.id === line.mixId);
     if (mix) return t('compare.inMix', { name: mix.name });
-    return t(line.kind !== 'paint' && line.isPerCup ? 'terms.inEachCup' : 'compare.outsideMix');
+    return t(isPerCupLine(line) ? 'terms.inEachCup' : 'compare.outsideMix');
   }
 
   function formatChange() {

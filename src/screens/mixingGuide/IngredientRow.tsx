@@ -5,8 +5,8 @@ import { Icon } from '../../components/Icon';
 import { RecipeLineIcon } from '../../components/RecipeLineIcon';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/I18nProvider';
-import { isPerCupLine } from '../../models/cups';
 import type { Ingredient } from '../../models/ingredients';
+import { isPerCupLine } from '../../models/recipe';
 import { spacing } from '../../theme/layout';
 
 const MIN_LABEL_WIDTH = 110;

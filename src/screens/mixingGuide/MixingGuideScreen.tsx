@@ -15,7 +15,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useRepeatWizard } from '../../navigation/useRepeatWizard';
 import { useServices } from '../../services/platformContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectDisplayedMixingSession, setMixingStep } from '../../store/mixingSlice';
+import { selectMixingSession, setMixingStep } from '../../store/mixingSlice';
 import { CupStrip } from './CupStrip';
 import { MixingExitGuard } from './MixingExitGuard';
 import { StepChecklist } from './StepChecklist';
@@ -23,7 +23,7 @@ import { formatStepLabel, formatStepPosition } from './stepLabels';
 
 export function MixingGuideScreen() {
   const { wakeLock } = useServices();
-  const session = useAppSelector(selectDisplayedMixingSession);
+  const session = useAppSelector(selectMixingSession);
   useEffect(() => wakeLock.acquireLock(), [wakeLock]);
   return <Screen>{session && <MixingGuide session={session} />}</Screen>;
 }

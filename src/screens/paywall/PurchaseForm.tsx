@@ -13,13 +13,13 @@ import {
   restorePurchases,
   selectEntitlementState,
   type PurchaseOutcome,
-  type RestoreOutcome,
+  type RestorePurchasesOutcome,
 } from '../../store/entitlementSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radii, spacing } from '../../theme/layout';
 import { PLAN_OPTION_HEIGHT, PlanOption } from './PlanOption';
 
-type FormStatus = 'idle' | 'purchasing' | 'restoring' | PurchaseOutcome | RestoreOutcome;
+type FormStatus = 'idle' | 'purchasing' | 'restoring' | PurchaseOutcome | RestorePurchasesOutcome;
 
 export function PurchaseForm() {
   const { t } = useTranslation();

@@ -7,10 +7,9 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { RecipeLineIcon } from '../../components/RecipeLineIcon';
 import { useFormatters } from '../../i18n/I18nProvider';
-import { isPerCupLine } from '../../models/cups';
 import type { Ingredient } from '../../models/ingredients';
 import { createMixingPlan, type MixingPlan } from '../../models/mixingPlan';
-import type { Recipe } from '../../models/recipe';
+import { isPerCupLine, type Recipe } from '../../models/recipe';
 import { spacing } from '../../theme/layout';
 
 /** The totals of `plan` beside those of `sourceRecipe`, then the ingredients of each house medium. */

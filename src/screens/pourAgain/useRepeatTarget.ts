@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { getScaleFactor } from '../../models/scaling';
 import type { Surface } from '../../models/surface';
-import { createSurfaceInput, parseSurfaceInput, parseValidLengths } from '../../models/surfaceInput';
+import { createSurfaceInput, parseSurfaceInput, parsePartialSurface } from '../../models/surfaceInput';
 import { useServices } from '../../services/platformContext';
 import { parseQuantity } from '../../utils/numberParsing';
 
@@ -16,7 +16,7 @@ export function useRepeatTarget(source: Surface) {
   const [isCustom, setIsCustom] = useState(false);
   const [multiplierText, setMultiplierText] = useState('1');
 
-  const surface = parseValidLengths(input, decimalSeparator);
+  const surface = parsePartialSurface(input, decimalSeparator);
   const isSurfaceValid = parseSurfaceInput(input, decimalSeparator) !== null;
   const areaFactor = getScaleFactor(source, surface);
   const multiplierResult = parseQuantity(multiplierText, decimalSeparator, MAX_MULTIPLIER);

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PourCover } from '../../components/PourCover';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { getPhotoFileNames } from '../../models/backup/photoFileNames';
 import type { PourConflict } from '../../models/backup/restorePlan';
-import { getCover } from '../../models/pour';
+import { getCover, getPhotoFileNames } from '../../models/pour';
 import { radii, spacing } from '../../theme/layout';
 
 const VERSIONS = ['local', 'backup'] as const;

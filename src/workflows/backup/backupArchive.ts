@@ -36,8 +36,9 @@ export async function openArchive(
   );
   if (!manifestEntry) throw new BackupError({ code: 'notBackup' });
   if (otherManifests.length > 0) throw new BackupError({ code: 'multipleBackups' });
-  if (entries.some(entry => UNSAFE_PATH_PATTERN.test(entry.path)))
+  if (entries.some(entry => UNSAFE_PATH_PATTERN.test(entry.path))) {
     throw new BackupError({ code: 'unsafePath' });
+  }
   if (manifestEntry.byteCount > MAX_MANIFEST_BYTE_COUNT) throw new BackupError({ code: 'tooLarge' });
   return { path, entries, manifestEntry };
 }
@@ -65,9 +66,8 @@ export async function extractEntries(
   await services.archiver
     .extractArchive(archive.path, outputDirectory, { ...options, entryPaths })
     .catch(error => {
-      throw error instanceof AppError || options.signal?.aborted
-        ? error
-        : new BackupError({ code: 'damaged' });
+      if (error instanceof AppError || options.signal?.aborted) throw error;
+      throw new BackupError({ code: 'damaged' });
     });
 
   // Android extracts a backslash as a separator and iOS as part of the name, so the paths are read back.

@@ -3,9 +3,9 @@ import { BackupError } from '../../models/backup/backupError';
 import { assertNotAborted, type TaskOptions } from '../../models/backup/backupTask';
 import { MANIFEST_FILE_NAME, MAX_MANIFEST_BYTE_COUNT } from '../../models/backup/manifest';
 import { serializeManifest } from '../../models/backup/manifestJson';
-import { getPhotoFileNames } from '../../models/backup/photoFileNames';
-import { draftSessionSchema } from '../../models/draft';
+import { draftSessionSchema, getDraftFileNames } from '../../models/draft';
 import { AppError } from '../../models/errors';
+import { getPhotoFileNames } from '../../models/pour';
 import type { Settings } from '../../models/settings';
 import type { ArchiveEntry } from '../../services/archiver';
 import { readStoredJson } from '../../services/keyValueStorage';
@@ -30,9 +30,10 @@ export type CreatedBackup = {
 /** The photo directory is archived whole, so it must not contain a photo that the user has discarded. */
 async function deleteDiscardedPhotos(services: Services): Promise<void> {
   const session = await readStoredJson(services.keyValueStorage, 'draft', draftSessionSchema);
-  await deleteOrphanedPhotos(services, () => session?.draft.photos.map(photo => photo.fileName) ?? []);
+  await deleteOrphanedPhotos(services, () => getDraftFileNames(session));
 }
 
+/** `directory` must be empty, because its total size is read as the size of the manifest. */
 async function writeManifest(
   { fileSystem }: Services,
   directory: string,

@@ -40,7 +40,7 @@ function setUpdateTimestamps(records: Logbook, updatedAt: number): Logbook {
 }
 
 /**
- * Moves the photos into place, commits every record in one transaction, then deletes the replaced photos.
+ * Moves photos to the photo directory, commits all records in one transaction, then deletes replaced photos.
  * After a rejection, the logbook is unchanged and `preview` can be restored again.
  */
 export async function restoreBackup(

@@ -11,7 +11,7 @@ import { hasSameSize, listCommonSurfaces } from '../../../models/commonSizes';
 import type { PourDraft } from '../../../models/draft';
 import { getCover } from '../../../models/pour';
 import type { Surface } from '../../../models/surface';
-import { createSurfaceInput, parseValidLengths, type SurfaceInput } from '../../../models/surfaceInput';
+import { createSurfaceInput, parsePartialSurface, type SurfaceInput } from '../../../models/surfaceInput';
 import { useServices } from '../../../services/platformContext';
 import { updateDraft } from '../../../store/draftSlice';
 import { useAppDispatch } from '../../../store/hooks';
@@ -22,7 +22,7 @@ export function SurfaceStep({ draft }: { draft: PourDraft }) {
   const dispatch = useAppDispatch();
   const { decimalSeparator } = useServices().locale;
   const input = draft.surface;
-  const surface = parseValidLengths(input, decimalSeparator);
+  const surface = parsePartialSurface(input, decimalSeparator);
   const commonSurfaces = listCommonSurfaces(surface);
 
   function updateSurface(changedInput: SurfaceInput) {
