@@ -20,6 +20,12 @@ describe('linkMix', () => {
     expect(getRecipeLayout(recipe)).toEqual(['white', { sea: ['blue', 'gray'] }, 'gold']);
   });
 
+  it('clears isPerCup on a linked line', () => {
+    const recipe = buildRecipe(['blue']);
+    recipe.lines.push(buildNonPaintLine({ id: 'glue', isPerCup: true }));
+    expect(linkMix(recipe, SEA_MIX, ['blue', 'glue']).lines[1].isPerCup).toBe(false);
+  });
+
   it('creates no mix from one line', () => {
     const recipe = buildRecipe(['blue']);
     expect(linkMix(recipe, SEA_MIX, ['blue'])).toEqual(recipe);

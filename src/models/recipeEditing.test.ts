@@ -45,6 +45,12 @@ describe('appendLine', () => {
 });
 
 describe('replaceLine', () => {
+  it('replaces the line with the same id', () => {
+    const recipe = buildRecipe(['blue', 'white']);
+    const editedLine = { ...recipe.lines[0], amount: 3 };
+    expect(replaceLine(recipe, editedLine).lines).toEqual([editedLine, recipe.lines[1]]);
+  });
+
   it('retains the identity of the other lines', () => {
     const recipe = buildRecipe(['blue', 'white']);
     expect(replaceLine(recipe, { ...recipe.lines[0], amount: 3 }).lines[1]).toBe(recipe.lines[1]);

@@ -15,10 +15,16 @@ describe('switching units', () => {
     expect(parseSurfaceInput(input, '.')).toMatchObject({ width: 30.5, height: 30.5, unit: 'cm' });
   });
 
+  it('rounds a converted length to 0.1', () => {
+    expect(getLengthText({ ...buildInput({ width: 40, unit: 'cm' }), unit: 'in' }, 'width', '.')).toBe(
+      '15.7',
+    );
+  });
+
   it('converts from the value last typed', () => {
-    const inchInput = { ...buildInput({ width: 40, unit: 'cm' }), unit: 'in' };
-    expect(getLengthText(inchInput, 'width', '.')).toBe('15.7');
-    expect(getLengthText({ ...inchInput, unit: 'cm' }, 'width', '.')).toBe('40');
+    const centimeterInput = setLengthText({ ...buildInput({ width: 12 }), unit: 'cm' }, 'width', '40');
+    const inchInput = setLengthText({ ...centimeterInput, unit: 'in' }, 'height', '20');
+    expect(parseSurfaceInput({ ...inchInput, unit: 'cm' }, '.')).toMatchObject({ width: 40, height: 50.8 });
   });
 
   it('never converts to 0', () => {

@@ -12,7 +12,14 @@ import { listStoredFileNames, listStoredPours } from '../../dev/testing/storedDa
 import { readLogbook } from '../database/logbookRepository';
 import { addDraftPhotos, removeDraftPhoto } from './draftPhotoThunks';
 import { openDraft, selectDraftSession, updateDraft } from './draftSlice';
-import { discardDraft, resumeDraft, saveDraft, startEditDraft, startNewDraft } from './draftThunks';
+import {
+  discardDraft,
+  resumeDraft,
+  saveDraft,
+  startEditDraft,
+  startNewDraft,
+  startRepeatDraft,
+} from './draftThunks';
 import { createStore } from './store';
 
 jest.useFakeTimers();
@@ -52,11 +59,29 @@ describe('startNewDraft', () => {
   });
 });
 
+describe('startRepeatDraft', () => {
+  it('copies a recipe line under a new id', async () => {
+    const { dispatch, getDraft } = await createFixture();
+    const line = buildPaintLine({ id: 'source' });
+    dispatch(startRepeatDraft(buildPour({ recipe: { lines: [line], mixes: [] } })));
+    expect(getDraft().recipe.lines).toEqual([{ ...line, id: expect.not.stringMatching('source') }]);
+  });
+});
+
 describe('resumeDraft', () => {
   it('clears a technique that is no longer stored', async () => {
     const { dispatch, getDraft } = await createFixture();
     await dispatch(resumeDraft(buildDraftSession({ techniqueId: 'deleted' })));
     expect(getDraft().techniqueId).toBeNull();
+  });
+});
+
+it('writes the recovery copy after a change', async () => {
+  const { services, dispatch } = await createFixture();
+  dispatch(updateDraft({ title: 'Reef' }));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(JSON.parse(await services.keyValueStorage.getItem('draft'))).toMatchObject({
+    draft: { title: 'Reef' },
   });
 });
 
@@ -127,6 +152,17 @@ describe('addDraftPhotos', () => {
     const onProgress = jest.fn();
     await addLibraryPhotos(['unreadable', 'second'], onProgress);
     expect(onProgress.mock.calls.flat()).toEqual([2, 1, 0]);
+  });
+
+  it('imports the other photos when one is unreadable', async () => {
+    const { addLibraryPhotos, getDraft } = await createFixture();
+    await addLibraryPhotos(['first', 'unreadable', 'third']);
+    expect(getDraft().photos).toHaveLength(storedPour.photos.length + 2);
+  });
+
+  it('returns the count of unreadable photos', async () => {
+    const { addLibraryPhotos } = await createFixture();
+    expect(await addLibraryPhotos(['first', 'unreadable'])).toEqual({ code: 'importFailed', failedCount: 1 });
   });
 
   it('returns storageFull when a photo file cannot be written', async () => {

@@ -2,6 +2,7 @@ import { buildPour, buildTag, buildTechnique } from '../../dev/testing/builders'
 import { createTestServices } from '../../dev/testing/createTestServices';
 import { POUR_PAGE_SIZE } from '../database/galleryRepository';
 import { DEFAULT_GALLERY_QUERY } from '../models/galleryQuery';
+import { getGoToTechniques } from '../models/technique';
 import { createRange } from '../utils/arrays';
 import { resetSearchAndFilters, selectGalleryQuery } from './gallerySlice';
 import { logbookApi } from './logbookApi';
@@ -12,7 +13,7 @@ import { techniqueApi } from './techniqueApi';
 
 const { countPours, listPours, savePour } = pourApi.endpoints;
 const { deleteTag, mergeTags } = tagApi.endpoints;
-const { deleteTechnique } = techniqueApi.endpoints;
+const { deleteTechnique, listTechniques, setGoToTechniques } = techniqueApi.endpoints;
 
 const pours = createRange(POUR_PAGE_SIZE + 1).map(() => buildPour());
 
@@ -52,6 +53,19 @@ describe('pour endpoints', () => {
   it('rejects with the error code of a failed write', async () => {
     services.faults.rejectWrites('full');
     await expect(store.dispatch(savePour.initiate(buildPour())).unwrap()).rejects.toBe('storageFull');
+  });
+});
+
+describe('setGoToTechniques', () => {
+  it('updates the cached order before the write completes', async () => {
+    await store.dispatch(listTechniques.initiate());
+    services.faults.suspendWrites('database');
+
+    void store.dispatch(setGoToTechniques.initiate(['custom', 'bloom']));
+    await jest.advanceTimersByTimeAsync(0);
+
+    const techniques = listTechniques.select()(store.getState()).data;
+    expect(getGoToTechniques(techniques)).toMatchObject([{ id: 'custom' }, { id: 'bloom' }]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { buildPhoto, buildPour } from '../../dev/testing/builders';
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { readLogbook } from '../database/logbookRepository';
+import { listStoredFileNames, listStoredPours } from '../../dev/testing/storedData';
 import { savePour } from './savePour';
 
 const pour = buildPour({ photos: [buildPhoto({ id: 'removed' }), buildPhoto({ id: 'retained' })] });
@@ -10,8 +10,14 @@ describe('savePour', () => {
   it('deletes the files of removed photos only', async () => {
     const services = await createTestServices({ pours: [pour] });
     await savePour(services, editedPour);
-    const files = await services.photoStorage.listPhotoFiles();
-    expect(new Set(files.map(file => file.fileName))).toEqual(new Set(['retained.jpg']));
+    expect(await listStoredFileNames(services)).toEqual(['retained.jpg']);
+  });
+
+  it('deletes no photo file when the commit fails', async () => {
+    const services = await createTestServices({ pours: [pour] });
+    jest.spyOn(services.database, 'executeTransaction').mockRejectedValue(new Error('SQLITE_IOERR'));
+    await expect(savePour(services, editedPour)).rejects.toThrow('SQLITE_IOERR');
+    expect(await listStoredFileNames(services)).toEqual(['removed.jpg', 'retained.jpg']);
   });
 
   it('reports a failed file deletion without rejecting', async () => {
@@ -27,7 +33,7 @@ describe('savePour', () => {
     // SQLite raises this limit to the current page count.
     await services.database.selectRows('PRAGMA max_page_count = 1');
     await expect(savePour(services, editedPour)).rejects.toMatchObject({ code: 'storageFull' });
-    expect((await readLogbook(services.database)).pours).toEqual([pour]);
+    expect(await listStoredPours(services)).toEqual([pour]);
   });
 
   it('stores one pour when retried after the database was full', async () => {
@@ -37,6 +43,6 @@ describe('savePour', () => {
     await services.database.selectRows('PRAGMA max_page_count = 1000');
 
     await savePour(services, editedPour);
-    expect((await readLogbook(services.database)).pours).toMatchObject([{ id: pour.id }]);
+    expect(await listStoredPours(services)).toMatchObject([{ id: pour.id }]);
   });
 });

@@ -7,6 +7,7 @@ import {
   buildTechnique,
 } from '../../dev/testing/builders';
 import { createTestServices } from '../../dev/testing/createTestServices';
+import { collectFailureOutcomes } from '../../dev/testing/failureOutcomes';
 import { readLogbook } from '../database/logbookRepository';
 import { mergePaints } from '../database/paintRepository';
 import { listAllPhotoFileNames } from '../database/photoRepository';
@@ -56,7 +57,6 @@ function rejectStatementAt({ database }, statementIndex) {
   return () => statementCount > statementIndex;
 }
 
-// Each injector returns a function that tells whether the operation reached the failure.
 const FAILURE_INJECTORS = {
   'file write or transaction': (services, writeIndex) => services.faults.rejectWriteAt(writeIndex),
   'SQL statement': rejectStatementAt,
@@ -69,39 +69,34 @@ async function listMissingPaths({ database, photoStorage }) {
     .filter(path => !storedPaths.includes(path));
 }
 
-async function readOutcome(services, runOperation) {
-  const [{ status }] = await Promise.allSettled([runOperation(services)]);
-  return {
-    status,
-    logbook: await readLogbook(services.database),
-    missingPaths: await listMissingPaths(services),
-  };
+async function readState(services) {
+  return { logbook: await readLogbook(services.database), missingPaths: await listMissingPaths(services) };
 }
 
 describe.each(Object.entries(OPERATIONS))('%s', (_operationName, runOperation) => {
-  let oldOutcome;
-  let newOutcome;
+  let oldState;
+  let newState;
 
   beforeAll(async () => {
     const services = await createTestServices(records);
-    oldOutcome = { status: 'rejected', logbook: await readLogbook(services.database), missingPaths: [] };
+    oldState = { logbook: await readLogbook(services.database), missingPaths: [] };
     await runOperation(services);
-    newOutcome = { status: 'fulfilled', logbook: await readLogbook(services.database), missingPaths: [] };
+    newState = { logbook: await readLogbook(services.database), missingPaths: [] };
   });
 
   it.each(Object.entries(FAILURE_INJECTORS))(
     'rejects with the old state or resolves with the new state when any %s fails',
     async (_injectorName, injectFailure) => {
-      const outcomes = [];
-      let wasFailureReached;
-      do {
-        const services = await createTestServices(records);
-        wasFailureReached = injectFailure(services, outcomes.length);
-        outcomes.push(await readOutcome(services, runOperation));
-      } while (wasFailureReached());
+      const { rejected, fulfilled } = await collectFailureOutcomes({
+        records,
+        injectFailure,
+        runOperation,
+        readState,
+      });
 
-      expect(outcomes[0]).toEqual(oldOutcome);
-      outcomes.forEach(outcome => expect([oldOutcome, newOutcome]).toContainEqual(outcome));
+      expect(rejected).not.toHaveLength(0);
+      expect(rejected).toEqual(rejected.map(() => oldState));
+      expect(fulfilled).toEqual(fulfilled.map(() => newState));
     },
   );
 });

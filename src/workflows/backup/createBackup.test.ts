@@ -14,8 +14,9 @@ import {
   buildTag,
 } from '../../../dev/testing/builders';
 import { createTestServices } from '../../../dev/testing/createTestServices';
+import { buildDraftSession } from '../../../dev/testing/draftBuilders';
+import { listStoredFileNames } from '../../../dev/testing/storedData';
 import { MAX_MANIFEST_BYTE_COUNT } from '../../models/backup/manifest';
-import { createDraft } from '../../models/draft';
 import { createBackup } from './createBackup';
 
 function createServicesWithPhotos(photoIds = ['alpha']) {
@@ -24,10 +25,6 @@ function createServicesWithPhotos(photoIds = ['alpha']) {
 
 async function readManifest(services) {
   return JSON.parse(strFromU8(unzipSync(await createArchive(services))['logbook.json']));
-}
-
-async function listStoredFileNames(services) {
-  return (await services.photoStorage.listPhotoFiles()).map(file => file.fileName);
 }
 
 describe('archive contents', () => {
@@ -89,8 +86,7 @@ describe('photos that no pour references', () => {
 
   it('does not delete the photo of an unfinished draft', async () => {
     const services = await createServicesWithPhotos();
-    const draft = createDraft(buildPour({ photos: [buildPhoto({ id: 'draft' })] }), '.');
-    const session = { mode: 'create', step: 'photos', draft, initialDraft: draft, soldOn: null };
+    const session = buildDraftSession({ photos: [buildPhoto({ id: 'draft' })] });
     await services.keyValueStorage.setItem('draft', JSON.stringify(session));
     seedPhotoFiles(services, 'draft.jpg', strToU8('photo'));
 

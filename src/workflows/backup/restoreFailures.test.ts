@@ -6,6 +6,7 @@ import {
 } from '../../../dev/testing/backupHelpers';
 import { buildPaint, buildPhoto, buildPour, buildPourWithPaints } from '../../../dev/testing/builders';
 import { createTestServices } from '../../../dev/testing/createTestServices';
+import { collectFailureOutcomes } from '../../../dev/testing/failureOutcomes';
 import { deleteOrphanedPhotos } from '../deleteOrphanedPhotos';
 import { restoreBackup } from './restoreBackup';
 
@@ -34,21 +35,27 @@ async function prepareRestore() {
   return { services, runRestore: options => restoreBackup(services, preview, REPLACED_POUR_IDS, options) };
 }
 
-it('rejects with the old state or resolves with the new state when any one write fails', async () => {
-  const outcomes = new Set();
-  for (let writeIndex = 0, wasWriteReached = () => true; wasWriteReached(); writeIndex += 1) {
-    const services = await createTestServices({ pours: LOCAL_POURS });
-    wasWriteReached = services.faults.rejectWriteAt(writeIndex);
+describe('with a failure at each write in turn', () => {
+  let outcomes;
 
-    const [{ status }] = await Promise.allSettled([restoreArchive(services, archive, ['reef'])]);
+  beforeAll(async () => {
+    outcomes = await collectFailureOutcomes({
+      records: { pours: LOCAL_POURS },
+      runOperation: services => restoreArchive(services, archive, ['reef']),
+      readState: readDeviceState,
+    });
+  });
 
-    const state = await readDeviceState(services);
+  it('leaves the old state whenever it rejects', () => {
+    expect(outcomes.rejected).not.toHaveLength(0);
+    expect(outcomes.rejected).toEqual(outcomes.rejected.map(() => oldState));
+  });
+
+  it('leaves the new state whenever it resolves', () => {
+    expect(outcomes.fulfilled).not.toHaveLength(0);
     // After the commit, a failed deletion leaves an extra file for the next startup to delete.
-    if (status === 'fulfilled') expect(state).toMatchObject(newState);
-    else expect(state).toEqual(oldState);
-    if (wasWriteReached()) outcomes.add(status);
-  }
-  expect([...outcomes]).toEqual(['rejected', 'fulfilled']);
+    expect(outcomes.fulfilled).toMatchObject(outcomes.fulfilled.map(() => newState));
+  });
 });
 
 it('leaves the old state when the database is full', async () => {

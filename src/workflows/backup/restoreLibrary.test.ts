@@ -60,6 +60,15 @@ describe('paints', () => {
     expect(paints).toMatchObject([{ swatchHex: '#111111', purchaseUrl: 'https://example.com' }]);
   });
 
+  it('retains a local purchase link', async () => {
+    const localPaint = buildPaint({ purchaseUrl: 'https://example.com/local' });
+    const backupPaint = { ...localPaint, purchaseUrl: 'https://example.com/backup' };
+
+    const { paints } = await restoreRecords({ paints: [localPaint] }, { paints: [backupPaint] });
+
+    expect(paints).toEqual([localPaint]);
+  });
+
   it('gives an added paint the local spelling of its brand', async () => {
     const { paints } = await restoreRecords(
       { paints: [buildPaint({ brand: 'Pébéo' })] },
