@@ -6,31 +6,26 @@ import type { SqlStatement } from './sqlDriver';
 /** The status of a pour is derived from its sale row, so the two cannot disagree. */
 export const IS_SOLD = sql`EXISTS (SELECT 1 FROM sale WHERE sale.pour_row_id = pour.row_id)`;
 
-// Correlated subqueries let a page query scan its sort index and stop after one page. The unary plus makes
-// SQLite read the few child rows of each pour, instead of performing one index lookup per listed value.
+// SQLite evaluates each subquery once, from an index. The unary plus prevents it from looking up and sorting
+// every listed pour, so a page query scans its sort index and stops after one page.
 
 /** Matches the pours that use a paint that satisfies `paintCondition`. */
 function buildRecipeCondition(paintCondition: SqlStatement): SqlStatement {
-  return sql`EXISTS (
-    SELECT 1 FROM recipe_line
-     WHERE pour_row_id = pour.row_id
-       AND +paint_row_id IN (SELECT row_id FROM paint WHERE ${paintCondition}))`;
+  return sql`+pour.row_id IN (
+    SELECT pour_row_id FROM recipe_line
+     WHERE paint_row_id IN (SELECT row_id FROM paint WHERE ${paintCondition}))`;
 }
 
 function buildTagCondition(tagIds: string[]): SqlStatement {
-  return sql`EXISTS (
-    SELECT 1 FROM pour_tag
-     WHERE pour_row_id = pour.row_id
-       AND +tag_row_id IN (SELECT row_id FROM tag WHERE id IN (${joinSql(tagIds)})))`;
+  return sql`+pour.row_id IN (
+    SELECT pour_row_id FROM pour_tag
+     WHERE tag_row_id IN (SELECT row_id FROM tag WHERE id IN (${joinSql(tagIds)})))`;
 }
 
 function buildSearchCondition(searchKey: string): SqlStatement {
   // Unlike LIKE, instr has no wildcards.
-  const paintCondition = sql`instr(paint.search_key, ${searchKey}) > 0`;
-  // Evaluated once. When it is false, no recipe line is read.
-  const hasMatchingPaint = sql`EXISTS (SELECT 1 FROM paint WHERE ${paintCondition})`;
-  return sql`(instr(pour.search_key, ${searchKey}) > 0
-              OR (${hasMatchingPaint} AND ${buildRecipeCondition(paintCondition)}))`;
+  const hasMatchingPaint = buildRecipeCondition(sql`instr(paint.search_key, ${searchKey}) > 0`);
+  return sql`(instr(pour.search_key, ${searchKey}) > 0 OR ${hasMatchingPaint})`;
 }
 
 function buildFilterConditions(filters: PourFilters): SqlStatement[] {
