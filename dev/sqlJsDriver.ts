@@ -9,6 +9,19 @@ export interface SqlJsDriver extends SqlDriver {
 
 const ENABLE_FOREIGN_KEYS = 'PRAGMA foreign_keys = ON';
 
+/** Unlike getAsObject, decodes the column names once instead of for each row. */
+function readRows(statement: Statement): unknown[] {
+  const columnNames = statement.getColumnNames();
+  const rows = [];
+  while (statement.step()) {
+    const values = statement.get();
+    const row: Record<string, unknown> = {};
+    for (const [index, name] of columnNames.entries()) row[name] = values[index];
+    rows.push(row);
+  }
+  return rows;
+}
+
 function runStatements(connection: Database, statements: SqlStatement[]): void {
   const preparedStatements = new Map<string, Statement>();
   try {
@@ -47,9 +60,7 @@ export function createSqlJsDriver(sqlJs: SqlJsStatic, fileContents?: Uint8Array)
     async selectRows<Row>(sql: string, parameters: SqlValue[] = []) {
       const statement = getConnection().prepare(sql, parameters);
       try {
-        const rows: Row[] = [];
-        while (statement.step()) rows.push(statement.getAsObject() as Row);
-        return rows;
+        return readRows(statement) as Row[];
       } finally {
         statement.free();
       }
