@@ -26,6 +26,7 @@ function InlineCalendar(props: DatePickerProps) {
       accentColor={accentColor}
       themeVariant={isDark ? 'dark' : 'light'}
       onValueChange={(_event, selectedDate) => onSelect(toDateString(selectedDate))}
+      style={{ alignSelf: 'center' }}
     />
   );
 }

@@ -17,6 +17,8 @@ async function openDatabase(): Promise<DB> {
     if (pragmaValue !== 1) {
       throw new AppError('unexpected', `openConnection failed: foreign_keys=${pragmaValue}, expected=1`);
     }
+    // A large transaction needs a statement journal, and Android 12 and earlier have no directory for it.
+    await connection.execute('PRAGMA temp_store = MEMORY');
     return connection;
   } catch (error) {
     connection.close();

@@ -28,6 +28,11 @@ describe('createNativeSqlDriver', () => {
     open.mockReturnValue(connection);
   });
 
+  it('stores temporary data in memory', async () => {
+    await openDriver();
+    expect(connection.execute).toHaveBeenCalledWith('PRAGMA temp_store = MEMORY');
+  });
+
   it('enables foreign keys on open', async () => {
     await openDriver();
     expect(connection.execute).toHaveBeenNthCalledWith(1, 'PRAGMA foreign_keys = ON');
