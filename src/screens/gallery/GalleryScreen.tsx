@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
@@ -6,10 +6,11 @@ import { DEFAULT_GALLERY_QUERY } from '../../models/galleryQuery';
 import { useDetailRouteOnCollapse } from '../../navigation/useDetailRouteOnCollapse';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { selectGalleryQuery } from '../../store/gallerySlice';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useCountPoursQuery } from '../../store/pourApi';
-import { selectSelectedPourId } from '../../store/selectionSlice';
-import { PourDetailPane } from '../pourDetail/PourDetailPane';
+import { selectSelectedPourId, setSelectedPourId } from '../../store/selectionSlice';
+import { PourActionModal, type PourAction } from '../pourDetail/PourActionModal';
+import { PourDetailView } from '../pourDetail/PourDetailView';
 import { GalleryHeader } from './GalleryHeader';
 import { LogPourButton } from './LogPourButton';
 import { PourGrid } from './PourGrid';
@@ -17,37 +18,51 @@ import { usePanePourId } from './usePanePourId';
 import { useResetQueryOnNewPour } from './useResetQueryOnNewPour';
 
 // Prevents each keystroke in the search field from rendering the pane.
-const MemoizedDetailPane = memo(PourDetailPane);
+const MemoizedDetailView = memo(PourDetailView);
 
 export function GalleryScreen() {
+  const dispatch = useAppDispatch();
   const { openPour } = useLogbookNavigation();
+  const [action, setAction] = useState<PourAction | null>(null);
   const query = useAppSelector(selectGalleryQuery);
   const selectedPourId = useAppSelector(selectSelectedPourId);
   const panePourId = usePanePourId(query, selectedPourId);
   const { data: totalCount } = useCountPoursQuery(DEFAULT_GALLERY_QUERY);
   useResetQueryOnNewPour(totalCount);
-  useDetailRouteOnCollapse(selectedPourId, openPour);
+  // An open modal belongs to this screen, so no route is pushed behind it.
+  useDetailRouteOnCollapse(action ? null : selectedPourId, openPour);
 
   function renderPane() {
-    // The last pour remains selected until its delete dialog, which the pane renders, has closed.
-    if (totalCount === 0 && selectedPourId === null) return null;
+    if (totalCount === 0) return null;
     // The blank pane keeps the width of the grid constant while the first page loads.
-    return panePourId === null ? <View /> : <MemoizedDetailPane key={panePourId} pourId={panePourId} />;
+    if (panePourId === null) return <View />;
+    return (
+      <MemoizedDetailView key={panePourId} isPane pourId={panePourId} action={action} onAction={setAction} />
+    );
   }
 
   return (
-    <SplitView
-      list={
-        <Screen>
-          <GalleryHeader query={query} totalCount={totalCount} />
-          <View style={styles.content}>
-            <PourGrid query={query} selectedPourId={panePourId} />
-            <LogPourButton />
-          </View>
-        </Screen>
-      }
-      detail={renderPane()}
-    />
+    <>
+      <SplitView
+        list={
+          <Screen>
+            <GalleryHeader query={query} totalCount={totalCount} />
+            <View style={styles.content}>
+              <PourGrid query={query} selectedPourId={panePourId} />
+              <LogPourButton />
+            </View>
+          </Screen>
+        }
+        detail={renderPane()}
+      />
+      {action && (
+        <PourActionModal
+          action={action}
+          onChange={setAction}
+          onDeleted={() => dispatch(setSelectedPourId(null))}
+        />
+      )}
+    </>
   );
 }
 

@@ -14,7 +14,7 @@ type PaintActionModalProps = {
   onClosed: () => void;
 };
 
-/** Screens render this outside PaintDetailPane, which a write or a window resize can unmount. */
+/** Screens render this outside PaintDetailView, which a write or a window resize can unmount. */
 export function PaintActionModal({
   action: { kind, paint },
   onSaved,

@@ -5,7 +5,7 @@ import { useClearSelectionOnExit } from '../../navigation/useClearSelectionOnExi
 import { useAppDispatch } from '../../store/hooks';
 import { setSelectedPaintId } from '../../store/selectionSlice';
 import { PaintActionModal, type PaintAction } from './PaintActionModal';
-import { PaintDetailPane } from './PaintDetailPane';
+import { PaintDetailView } from './PaintDetailView';
 
 export function PaintDetailScreen({ route, navigation }: RootScreenProps<'PaintDetail'>) {
   const { paintId } = route.params;
@@ -20,7 +20,7 @@ export function PaintDetailScreen({ route, navigation }: RootScreenProps<'PaintD
 
   return (
     <Screen hasTopInset={false}>
-      <PaintDetailPane key={paintId} paintId={paintId} onAction={setAction} onBack={navigation.goBack} />
+      <PaintDetailView key={paintId} isPane={false} paintId={paintId} onAction={setAction} />
       {action && (
         <PaintActionModal
           action={action}

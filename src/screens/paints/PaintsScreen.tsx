@@ -15,7 +15,7 @@ import { useListPaintsQuery } from '../../store/paintApi';
 import { selectSelectedPaintId, setSelectedPaintId } from '../../store/selectionSlice';
 import { spacing, useIsSplitView } from '../../theme/layout';
 import { PaintActionModal, type PaintAction } from '../paintDetail/PaintActionModal';
-import { PaintDetailPane } from '../paintDetail/PaintDetailPane';
+import { PaintDetailView } from '../paintDetail/PaintDetailView';
 import { EmptyLibrary } from './EmptyLibrary';
 import { PaintList } from './PaintList';
 import { PaintsHeader } from './PaintsHeader';
@@ -60,7 +60,7 @@ export function PaintsScreen() {
     if (!panePaint) return !libraryPaints && !isError && <View />;
     return (
       <Screen>
-        <PaintDetailPane key={panePaint.id} paintId={panePaint.id} onAction={setAction} />
+        <PaintDetailView key={panePaint.id} isPane paintId={panePaint.id} onAction={setAction} />
       </Screen>
     );
   }

@@ -13,7 +13,7 @@ import { DetailHeader, HEADER_HEIGHT } from './DetailHeader';
 import { NotesSection } from './NotesSection';
 import { OverviewSection } from './OverviewSection';
 import { PhotoSection } from './PhotoSection';
-import type { PourModalName } from './PourModal';
+import type { PourAction } from './PourActionModal';
 import { RecipeSection } from './RecipeSection';
 import { SaleSection } from './SaleSection';
 import type { DetailLayout } from './useDetailLayout';
@@ -24,10 +24,10 @@ type DetailContentProps = {
   pour: PourDetail;
   layout: DetailLayout;
   isPane: boolean;
-  onOpenModal: (name: PourModalName) => void;
+  onAction: (kind: PourAction['kind']) => void;
 };
 
-export function DetailContent({ pour, layout, isPane, onOpenModal }: DetailContentProps) {
+export function DetailContent({ pour, layout, isPane, onAction }: DetailContentProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
@@ -40,7 +40,7 @@ export function DetailContent({ pour, layout, isPane, onOpenModal }: DetailConte
       <Button
         variant="neutral"
         label={t(pour.sale ? 'sale.edit' : 'sale.markSold')}
-        onPress={() => onOpenModal('sale')}
+        onPress={() => onAction('sale')}
       />
       <Button
         isExpanded
@@ -53,12 +53,7 @@ export function DetailContent({ pour, layout, isPane, onOpenModal }: DetailConte
 
   return (
     <>
-      <DetailHeader
-        pour={pour}
-        isPane={isPane}
-        isSolid={isHeaderSolid}
-        onOpenMenu={() => onOpenModal('menu')}
-      />
+      <DetailHeader pour={pour} isPane={isPane} isSolid={isHeaderSolid} onOpenMenu={() => onAction('menu')} />
       <ScrollView
         scrollEventThrottle={16}
         onScroll={event => setIsHeaderSolid(event.nativeEvent.contentOffset.y > solidHeaderOffset)}

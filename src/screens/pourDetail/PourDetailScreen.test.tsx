@@ -184,6 +184,16 @@ describe('sales', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('retains typed text when the window becomes too narrow for the pane', async () => {
+    await renderApp({ pours: [buildPour()] });
+    await resizeWindow(TABLET_SIZE);
+    await enterSale();
+
+    await resizeWindow(PHONE_SIZE);
+
+    expect(screen.getByDisplayValue('J. Doe')).toBeOnTheScreen();
+  });
+
   it('deletes the sale on Mark available', async () => {
     const { database } = await openDetail({ sale: buildSale() });
 

@@ -1,25 +1,27 @@
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useClearSelectionOnExit } from '../../navigation/useClearSelectionOnExit';
 import { useAppDispatch } from '../../store/hooks';
 import { setSelectedPourId } from '../../store/selectionSlice';
-import { useIsSplitView } from '../../theme/layout';
+import { PourActionModal, type PourAction } from './PourActionModal';
 import { PourDetailView } from './PourDetailView';
 
 export function PourDetailScreen({ navigation, route }: RootScreenProps<'PourDetail'>) {
   const { pourId } = route.params;
   const dispatch = useAppDispatch();
-  const isSplitView = useIsSplitView();
+  const [action, setAction] = useState<PourAction | null>(null);
+  useClearSelectionOnExit(setSelectedPourId);
 
-  useEffect(() => {
-    // In a wide window the selection remains, so the gallery continues to display the pour in its pane.
-    if (isSplitView) return;
-    return navigation.addListener('beforeRemove', () => dispatch(setSelectedPourId(null)));
-  }, [navigation, dispatch, isSplitView]);
+  function handleDeleted() {
+    dispatch(setSelectedPourId(null));
+    navigation.goBack();
+  }
 
   return (
     <Screen hasTopInset={false}>
-      <PourDetailView key={pourId} isPane={false} pourId={pourId} />
+      <PourDetailView key={pourId} isPane={false} pourId={pourId} action={action} onAction={setAction} />
+      {action && <PourActionModal action={action} onChange={setAction} onDeleted={handleDeleted} />}
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { MissingPourState } from '../../components/MissingPourState';
-import type { PourDetail } from '../../models/pour';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { useAppDispatch } from '../../store/hooks';
@@ -14,14 +13,20 @@ import { setSelectedPourId } from '../../store/selectionSlice';
 import { spacing } from '../../theme/layout';
 import { DetailContent } from './DetailContent';
 import { DetailSkeleton } from './DetailSkeleton';
-import { PourModal, type PourModalName } from './PourModal';
+import type { PourAction } from './PourActionModal';
 import { useDetailLayout } from './useDetailLayout';
 
-/** `pour` is a snapshot, so that the modal's own write does not change or unmount it while it closes. */
-type OpenModal = { name: PourModalName; pour: PourDetail };
+type PourDetailViewProps = {
+  /** Must also be the `key` of the view. */
+  pourId: string;
+  isPane: boolean;
+  /** The action whose modal is open. */
+  action: PourAction | null;
+  onAction: (action: PourAction) => void;
+};
 
 /** Loads and displays a pour, as a route or, with `isPane`, beside the gallery. */
-export function PourDetailView({ pourId, isPane }: { pourId: string; isPane: boolean }) {
+export function PourDetailView({ pourId, isPane, action, onAction }: PourDetailViewProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
@@ -29,19 +34,8 @@ export function PourDetailView({ pourId, isPane }: { pourId: string; isPane: boo
   const dispatch = useAppDispatch();
   const { layout, handleLayout } = useDetailLayout();
   const { data: storedPour, isError, refetch } = useGetPourQuery(pourId);
-  const [modal, setModal] = useState<OpenModal | null>(null);
-  const pour = storedPour ?? modal?.pour;
-
-  function openModal(name: PourModalName) {
-    if (!pour) return;
-    // The gallery replaces an unselected pour as soon as it is deleted, which would unmount the open modal.
-    dispatch(setSelectedPourId(pourId));
-    setModal({ name, pour });
-  }
-
-  function closeDetail() {
-    if (!isPane) navigation.goBack();
-  }
+  // Keeps a deleted pour visible while its dialog closes.
+  const pour = storedPour === null ? action?.pour : storedPour;
 
   function openGallery() {
     dispatch(setSelectedPourId(null));
@@ -57,7 +51,12 @@ export function PourDetailView({ pourId, isPane }: { pourId: string; isPane: boo
   return (
     <View onLayout={handleLayout} style={styles.container}>
       {pour && !isError ? (
-        <DetailContent pour={pour} layout={layout} isPane={isPane} onOpenModal={openModal} />
+        <DetailContent
+          pour={pour}
+          layout={layout}
+          isPane={isPane}
+          onAction={kind => onAction({ kind, pour })}
+        />
       ) : (
         <>
           {renderFallback()}
@@ -70,14 +69,6 @@ export function PourDetailView({ pourId, isPane }: { pourId: string; isPane: boo
             />
           )}
         </>
-      )}
-      {modal && (
-        <PourModal
-          {...modal}
-          onOpenModal={openModal}
-          onDeleted={closeDetail}
-          onClosed={() => setModal(null)}
-        />
       )}
     </View>
   );

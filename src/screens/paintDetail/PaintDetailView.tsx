@@ -6,6 +6,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import type { PaintDetail } from '../../database/paintRepository';
+import { useAppNavigation } from '../../navigation/routes';
 import { useGetPaintQuery } from '../../store/paintApi';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme/layout';
 import type { PaintAction } from './PaintActionModal';
@@ -13,21 +14,21 @@ import { PaintOverview } from './PaintOverview';
 import { PaintPourGrid } from './PaintPourGrid';
 import { SWATCH_BANNER_HEIGHT, SwatchBanner, SwatchBar, SwatchCard } from './SwatchHeader';
 
-type PaintDetailPaneProps = {
-  /** Must also be the `key` of the pane. */
+type PaintDetailViewProps = {
+  /** Must also be the `key` of the view. */
   paintId: string;
+  isPane: boolean;
   onAction: (action: PaintAction) => void;
-  /** Omitted in a split view. */
-  onBack?: () => void;
 };
 
-export function PaintDetailPane({ paintId, onAction, onBack }: PaintDetailPaneProps) {
+export function PaintDetailView({ paintId, isPane, onAction }: PaintDetailViewProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { data, isError, refetch } = useGetPaintQuery(paintId);
   // Keeps a deleted paint visible while its dialog and screen close.
   const [paintToDelete, setPaintToDelete] = useState<PaintDetail>();
   const paint = data ?? paintToDelete;
-  const Swatch = onBack ? SwatchBanner : SwatchCard;
+  const Swatch = isPane ? SwatchCard : SwatchBanner;
 
   function startAction(kind: PaintAction['kind']) {
     if (kind === 'delete') setPaintToDelete(paint);
@@ -61,9 +62,14 @@ export function PaintDetailPane({ paintId, onAction, onBack }: PaintDetailPanePr
 
   return (
     <>
-      {onBack && (
+      {!isPane && (
         <SwatchBar hex={paint?.swatchHex ?? null}>
-          <IconButton icon="arrow-left" variant="overlay" label={t('common.back')} onPress={() => onBack()} />
+          <IconButton
+            icon="arrow-left"
+            variant="overlay"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
           {paint && (
             <IconButton
               icon="pencil-outline"
