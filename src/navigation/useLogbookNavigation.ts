@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { useMemo } from 'react';
 import type { WizardStep } from '../models/draft';
 import type { PourFilters } from '../models/galleryQuery';
@@ -20,11 +21,19 @@ export function useLogbookNavigation() {
       navigation.navigate('Tabs', { screen }, { pop: true });
     }
 
+    function pushPourDetail(pourId: string) {
+      const stack = navigation.getParent<typeof navigation | undefined>() ?? navigation;
+      const topRoute = stack.getState().routes.at(-1);
+      // The second press of a double tap arrives before the new route covers the pressed control.
+      const isOpen = topRoute?.name === 'PourDetail' && dequal(topRoute.params, { pourId });
+      if (!isOpen) navigation.push('PourDetail', { pourId });
+    }
+
     return {
       openPour(pourId: string) {
         dispatch(setSelectedPourId(pourId));
         if (isSplitView) openTab('Gallery');
-        else navigation.push('PourDetail', { pourId });
+        else pushPourDetail(pourId);
       },
       openPaint(paintId: string) {
         dispatch(setSelectedPaintId(paintId));

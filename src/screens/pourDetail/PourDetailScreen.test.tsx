@@ -99,6 +99,18 @@ describe('pour detail', () => {
     expect(photo).not.toBeOnTheScreen();
   });
 
+  it('opens once after a double tap on a gallery card', async () => {
+    await renderApp({ pours: [buildPour({ title: 'Reef' })] });
+    const card = screen.getByRole('button', { name: /^Reef/ });
+    fireEvent.press(card);
+    fireEvent.press(card);
+    await flushUpdates();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('tab', { name: 'Gallery' })).toBeSelected();
+  });
+
   it('clears the selection on Back', async () => {
     await openDetail();
 
