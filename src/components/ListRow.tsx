@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.medium,
     minHeight: 54,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.row,
     paddingVertical: 9,
   },
   contentBeforeAccessory: { paddingRight: 0 },

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.row,
     paddingVertical: spacing.small,
   },
   name: { flex: 1 },

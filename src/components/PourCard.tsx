@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PourSummary } from '../models/pour';
-import { radii, spacing } from '../theme/layout';
+import { COVER_ASPECT_RATIO, radii, spacing } from '../theme/layout';
 import { useAppTheme } from '../theme/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
@@ -12,8 +12,6 @@ import { PaintSwatch } from './PaintSwatch';
 import { PourCover } from './PourCover';
 import { StarRating } from './StarRating';
 import { Touchable } from './Touchable';
-
-export const COVER_ASPECT_RATIO = 4 / 5;
 
 const MAX_SWATCH_COUNT = 4;
 

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { centeredColumn, spacing } from '../theme/layout';
@@ -9,10 +8,9 @@ type ScreenHeaderProps = {
   title: string;
   exitAction?: 'back' | 'close';
   onExit: () => void;
-  trailing?: ReactNode;
 };
 
-export function ScreenHeader({ title, exitAction = 'back', onExit, trailing }: ScreenHeaderProps) {
+export function ScreenHeader({ title, exitAction = 'back', onExit }: ScreenHeaderProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
@@ -24,7 +22,6 @@ export function ScreenHeader({ title, exitAction = 'back', onExit, trailing }: S
       <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
-      {trailing}
     </View>
   );
 }

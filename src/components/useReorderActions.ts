@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
+import type { MoveOffset } from '../utils/arrays';
 
 /** Returns the "Move up" and "Move down" screen reader actions of a draggable row. */
-export function useReorderActions(onMove: (offset: -1 | 1) => void): AccessibilityProps {
+export function useReorderActions(onMove: (offset: MoveOffset) => void): AccessibilityProps {
   const { t } = useTranslation();
   return {
     accessibilityActions: [

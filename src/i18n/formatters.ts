@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 import { getErrorCode } from '../models/errors';
 import { validateText, type TextRule } from '../models/fields';
-import type { AmountUnit, RecipeLine } from '../models/recipe';
+import type { RecipeLine } from '../models/recipe';
+import type { MeasureUnit } from '../models/scaling';
 import type { Surface } from '../models/surface';
 import { getCurrencyDecimalCount, toMajorUnits } from '../utils/currencies';
 import { parseDateString } from '../utils/dates';
@@ -56,7 +57,7 @@ export function createFormatters(t: TFunction, languageTag: string) {
     return value < 1 ? glyph : `${formatNumber(Math.floor(value))}${glyph}`;
   }
 
-  function formatAmount(amount: number | null, unit: AmountUnit | 'flOz'): string {
+  function formatAmount(amount: number | null, unit: MeasureUnit): string {
     if (amount === null) return t('terms.asNeeded');
     const amountText = FRACTION_DISPLAY_UNITS.includes(unit) ? formatFraction(amount) : formatNumber(amount);
     // Rounding count up makes amounts below 1 singular, as in "½ part".

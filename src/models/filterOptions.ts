@@ -1,5 +1,3 @@
-import { normalizeText } from '../utils/textNormalization';
-
 /** A technique or a tag. */
 export type FilterOption = { id: string; name: string; pourCount: number };
 
@@ -8,9 +6,4 @@ export function rankFilterOptions(options: FilterOption[], selectedIds: string[]
   return options
     .filter(option => option.pourCount > 0 || selectedIds.includes(option.id))
     .sort((first, second) => second.pourCount - first.pourCount);
-}
-
-export function searchFilterOptions(options: FilterOption[], searchText: string): FilterOption[] {
-  const searchKey = normalizeText(searchText);
-  return options.filter(option => normalizeText(option.name).includes(searchKey));
 }

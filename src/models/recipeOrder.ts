@@ -1,10 +1,9 @@
-import { groupItems, moveItem } from '../utils/arrays';
+import { groupItems, moveItem, type MoveOffset } from '../utils/arrays';
 import type { Recipe } from './recipe';
 import type { RecipeGroup } from './recipeGroups';
 
 /** The unit of reordering: a whole mix, or one line outside any mix. `id` is that of the mix or the line. */
 export type RecipeBlock = RecipeGroup & { id: string };
-export type MoveOffset = -1 | 1;
 
 export function getRecipeBlocks(recipe: Recipe): RecipeBlock[] {
   const linesByBlockId = groupItems(recipe.lines, line => line.mixId ?? line.id);

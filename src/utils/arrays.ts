@@ -12,6 +12,8 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? removeItem(items, item) : [...items, item];
 }
 
+export type MoveOffset = -1 | 1;
+
 /** Returns a copy of `items` with one item moved. `toIndex` is clamped to the array bounds. */
 export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
   const reorderedItems = [...items];

@@ -1,4 +1,4 @@
-import { countCodePoints, normalizeText } from './textNormalization';
+import { countCodePoints, filterByName, normalizeText } from './textNormalization';
 
 describe('normalizeText', () => {
   it.each([
@@ -26,5 +26,11 @@ describe('normalizeText', () => {
 describe('countCodePoints', () => {
   it('counts a surrogate pair once', () => {
     expect(countCodePoints('a🎨')).toBe(2);
+  });
+});
+
+describe('filterByName', () => {
+  it('ignores case, accents and surrounding spaces', () => {
+    expect(filterByName([{ name: 'Été' }, { name: 'ocean' }], ' ETE ')).toEqual([{ name: 'Été' }]);
   });
 });

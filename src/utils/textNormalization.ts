@@ -38,6 +38,11 @@ export function isEquivalentText(first: string, second: string): boolean {
   return normalizeText(first) === normalizeText(second);
 }
 
+export function filterByName<Item extends { name: string }>(items: Item[], searchText: string): Item[] {
+  const searchKey = normalizeText(searchText);
+  return items.filter(item => normalizeText(item.name).includes(searchKey));
+}
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }

@@ -11,7 +11,7 @@ import { StarRating } from '../../components/StarRating';
 import { useModalController } from '../../components/useModalController';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { getCover, type Pour, type PourSummary } from '../../models/pour';
-import { spacing } from '../../theme/layout';
+import { COVER_ASPECT_RATIO, spacing } from '../../theme/layout';
 
 type AttemptChoiceProps = { otherAttempts: PourSummary[]; onSelect: (pourId: string) => void };
 
@@ -64,6 +64,6 @@ export function AttemptCard({ pour, ...choiceProps }: AttemptChoiceProps & { pou
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 2 },
-  cover: { aspectRatio: 4 / 5, marginBottom: 6 },
+  cover: { aspectRatio: COVER_ASPECT_RATIO, marginBottom: 6 },
   swapButton: { position: 'absolute', top: spacing.small, right: spacing.small },
 });

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.medium,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.row,
     paddingVertical: 9,
   },
   content: {

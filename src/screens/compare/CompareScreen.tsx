@@ -11,7 +11,7 @@ import { compareAttempts } from '../../models/comparison/compareAttempts';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { useGetPourQuery, useListAttemptPoursQuery, useListAttemptsQuery } from '../../store/pourApi';
-import { radii, spacing } from '../../theme/layout';
+import { COVER_ASPECT_RATIO, radii, spacing } from '../../theme/layout';
 import { AttemptCard } from './AttemptCard';
 import { ChangesSection } from './ChangesSection';
 import { SimilaritiesSection } from './SimilaritiesSection';
@@ -85,8 +85,8 @@ function CompareSkeleton() {
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <View style={styles.cards}>
-        <SkeletonBlock flex={1} aspectRatio={4 / 5} borderRadius={radii.photo} />
-        <SkeletonBlock flex={1} aspectRatio={4 / 5} borderRadius={radii.photo} />
+        <SkeletonBlock flex={1} aspectRatio={COVER_ASPECT_RATIO} borderRadius={radii.photo} />
+        <SkeletonBlock flex={1} aspectRatio={COVER_ASPECT_RATIO} borderRadius={radii.photo} />
       </View>
       <ListSkeleton rowCount={3} />
     </ScrollContent>

@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { Comparison } from '../../models/comparison/compareAttempts';
 import type { PourDetail } from '../../models/pour';
+import { spacing } from '../../theme/layout';
 import { usePropertyFormatter } from './usePropertyFormatter';
 
 function StaticChip({ label, leading }: { label: string; leading?: ReactNode }) {
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.row,
     paddingVertical: 7,
   },
   label: { flexShrink: 1 },

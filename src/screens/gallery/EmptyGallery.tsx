@@ -6,9 +6,8 @@ import emberRings from '../../assets/artwork/ember-rings.jpg';
 import peony from '../../assets/artwork/peony.jpg';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { COVER_ASPECT_RATIO } from '../../components/PourCard';
 import { useAppNavigation } from '../../navigation/routes';
-import { radii, shadows, spacing } from '../../theme/layout';
+import { COVER_ASPECT_RATIO, radii, shadows, spacing } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';
 import { LOG_POUR_BUTTON_INSET } from './LogPourButton';
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { COVER_ASPECT_RATIO } from '../../components/PourCard';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { radii, spacing } from '../../theme/layout';
+import { COVER_ASPECT_RATIO, radii, spacing } from '../../theme/layout';
 import { createRange } from '../../utils/arrays';
 import { COLUMN_COUNT, gridStyles } from './gridLayout';
 

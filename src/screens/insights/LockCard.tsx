@@ -4,14 +4,13 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { COVER_ASPECT_RATIO } from '../../components/PourCard';
 import { PourCover } from '../../components/PourCover';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { DEFAULT_GALLERY_QUERY } from '../../models/galleryQuery';
 import { MIN_INSIGHTS_POUR_COUNT } from '../../models/insights';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { useListPoursInfiniteQuery } from '../../store/pourApi';
-import { radii, spacing } from '../../theme/layout';
+import { COVER_ASPECT_RATIO, radii, spacing } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';
 import { createRange } from '../../utils/arrays';
 

@@ -63,7 +63,13 @@ export function IngredientRow({ ingredient, runningTotal, isChecked, onToggle }:
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium, minHeight: 80, padding: 14 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    minHeight: 80,
+    padding: spacing.row,
+  },
   compactRow: { gap: spacing.small, minHeight: 68, padding: 10 },
   content: {
     flex: 1,

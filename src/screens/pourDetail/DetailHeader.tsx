@@ -83,6 +83,5 @@ const styles = StyleSheet.create({
   },
   passThrough: { pointerEvents: 'box-none' },
   background: { position: 'absolute', inset: 0, borderBottomWidth: 1 },
-  gradient: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   title: { flex: 1, pointerEvents: 'none' },
 });

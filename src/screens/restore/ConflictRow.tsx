@@ -60,7 +60,7 @@ export function ConflictRow({ conflict, isReplaced, onChange }: ConflictRowProps
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.medium, padding: 14 },
+  row: { gap: spacing.medium, padding: spacing.row },
   summary: { flexDirection: 'row', gap: spacing.medium },
   cover: { width: 60, height: 60, borderRadius: radii.small },
   labels: { flex: 1 },

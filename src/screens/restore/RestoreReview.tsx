@@ -7,6 +7,7 @@ import { StatusHeading } from '../../components/backup/StatusHeading';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/CardSegment';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { Section } from '../../components/Section';
 import type { PourConflict } from '../../models/backup/restorePlan';
 import { useAppNavigation } from '../../navigation/routes';
@@ -99,7 +100,7 @@ function ConflictHeader({
         {t('backup.conflicts.hint')}
       </AppText>
       {conflicts.length > 1 && (
-        <View style={styles.chips}>
+        <ChipGroup>
           <Chip
             label={t('backup.conflicts.keepAll')}
             isSelected={replacedPourIds.size === 0}
@@ -110,7 +111,7 @@ function ConflictHeader({
             isSelected={replacedPourIds.size === conflicts.length}
             onPress={() => onChange(new Set(conflicts.map(conflict => conflict.localPour.id)))}
           />
-        </View>
+        </ChipGroup>
       )}
     </Section>
   );
@@ -120,5 +121,4 @@ const styles = StyleSheet.create({
   list: { ...centeredColumn, flex: 1 },
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.large },
   header: { gap: spacing.screen, paddingTop: spacing.small, paddingBottom: spacing.medium },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
 });

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { CurrencyPicker } from '../../components/CurrencyPicker';
 import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
+import { LengthUnitControl } from '../../components/LengthUnitControl';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/MenuSheet';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { useShowToast } from '../../components/ToastProvider';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { toCoverageInput } from '../../models/coverageInput';
 import { getErrorCode } from '../../models/errors';
 import { APPEARANCES, type Settings } from '../../models/settings';
-import { LENGTH_UNITS } from '../../models/surface';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings, updateSettings } from '../../store/settingsSlice';
 import { CoverageSheet } from './CoverageSheet';
@@ -45,11 +44,8 @@ export function DefaultsSection() {
           title={t('settings.units')}
           leading={<Icon name="ruler" />}
           accessory={
-            <SegmentedControl
-              label={t('settings.units')}
-              values={LENGTH_UNITS}
-              selectedValue={defaultUnit}
-              getLabel={unit => t(`terms.lengthUnits.${unit}`)}
+            <LengthUnitControl
+              unit={defaultUnit}
               onChange={unit => saveSettings({ defaultUnit: unit }, t('settings.saveFailed.defaultUnit'))}
             />
           }

@@ -8,6 +8,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { useGetPourQuery } from '../../store/pourApi';
+import { COVER_ASPECT_RATIO } from '../../theme/layout';
 import { SharePreview } from './SharePreview';
 
 export function SharePourScreen({ navigation, route }: RootScreenProps<'SharePour'>) {
@@ -31,7 +32,7 @@ function ShareContent({ pourId }: { pourId: string }) {
   return (
     <ScrollContent>
       <Skeleton>
-        <SkeletonBlock aspectRatio={4 / 5} />
+        <SkeletonBlock aspectRatio={COVER_ASPECT_RATIO} />
       </Skeleton>
     </ScrollContent>
   );

@@ -95,6 +95,6 @@ export function SharePreview({ pour }: { pour: PourDetail }) {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
   frame: { width: '100%', maxWidth: 360, alignSelf: 'center', boxShadow: shadows.high },
-  switchRow: { marginHorizontal: -14, marginVertical: -spacing.small },
+  switchRow: { marginHorizontal: -spacing.row, marginVertical: -spacing.small },
   button: { flex: 1 },
 });

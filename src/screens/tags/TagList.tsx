@@ -12,17 +12,13 @@ import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import type { TagSummary } from '../../models/tag';
 import { spacing } from '../../theme/layout';
-import { normalizeText } from '../../utils/textNormalization';
+import { filterByName } from '../../utils/textNormalization';
 
 export function TagList({ tags, onSelect }: { tags: TagSummary[]; onSelect: (tag: TagSummary) => void }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
-  const searchKey = normalizeText(searchText);
-  const matchingTags = useMemo(
-    () => tags.filter(tag => normalizeText(tag.name).includes(searchKey)),
-    [tags, searchKey],
-  );
+  const matchingTags = useMemo(() => filterByName(tags, searchText), [tags, searchText]);
 
   return (
     <>
@@ -42,7 +38,7 @@ export function TagList({ tags, onSelect }: { tags: TagSummary[]; onSelect: (tag
       ) : (
         <FlashList
           // The key resets the scroll position for each search.
-          key={searchKey}
+          key={searchText}
           data={matchingTags}
           keyExtractor={tag => tag.id}
           renderItem={({ item, index }) => (

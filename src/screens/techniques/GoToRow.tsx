@@ -3,9 +3,9 @@ import { GoToButton } from '../../components/GoToButton';
 import { Icon } from '../../components/Icon';
 import { useReorderActions } from '../../components/useReorderActions';
 import type { TechniqueSummary } from '../../models/technique';
+import { DRAG_DELAY_MS } from '../../theme/layout';
+import type { MoveOffset } from '../../utils/arrays';
 import { TechniqueRow } from './TechniqueRow';
-
-const DRAG_DELAY_MS = 250;
 
 type GoToRowProps = {
   technique: TechniqueSummary;
@@ -13,7 +13,7 @@ type GoToRowProps = {
   isLast: boolean;
   isDragged: boolean;
   onDragStart: () => void;
-  onMove: (offset: -1 | 1) => void;
+  onMove: (offset: MoveOffset) => void;
   onOpenMenu: () => void;
   onToggleGoTo: () => void;
 };

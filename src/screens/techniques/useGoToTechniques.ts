@@ -4,7 +4,7 @@ import { useFormatters } from '../../i18n/I18nProvider';
 import { getGoToTechniques, MAX_GO_TO_COUNT, type TechniqueSummary } from '../../models/technique';
 import { useServices } from '../../services/platformContext';
 import { useSetGoToTechniquesMutation } from '../../store/techniqueApi';
-import { moveItem, toggleItem } from '../../utils/arrays';
+import { moveItem, toggleItem, type MoveOffset } from '../../utils/arrays';
 
 /** Returns the Go-To techniques and the actions that change them. A refused or failed change displays a toast. */
 export function useGoToTechniques(techniques: TechniqueSummary[]) {
@@ -29,7 +29,7 @@ export function useGoToTechniques(techniques: TechniqueSummary[]) {
     return saveGoToIds(toggleItem(goToIds, techniqueId));
   }
 
-  function moveGoTo(techniqueId: string, offset: -1 | 1) {
+  function moveGoTo(techniqueId: string, offset: MoveOffset) {
     const index = goToIds.indexOf(techniqueId);
     return saveGoToIds(moveItem(goToIds, index, index + offset));
   }

@@ -5,8 +5,9 @@ import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { FormField } from '../../../components/FormField';
 import { SearchField } from '../../../components/SearchField';
-import { rankFilterOptions, searchFilterOptions, type FilterOption } from '../../../models/filterOptions';
+import { rankFilterOptions, type FilterOption } from '../../../models/filterOptions';
 import { toggleItem } from '../../../utils/arrays';
+import { filterByName } from '../../../utils/textNormalization';
 
 const INITIAL_OPTION_COUNT = 12;
 const OPTION_PAGE_SIZE = 40;
@@ -29,7 +30,7 @@ export function OptionChips({ label, searchLabel, options, selectedIds, onChange
   const rankedOptions = rankFilterOptions(options, selectedIds);
   if (rankedOptions.length === 0) return null;
 
-  const matchingOptions = searchFilterOptions(rankedOptions, searchText);
+  const matchingOptions = filterByName(rankedOptions, searchText);
   const visibleOptions = matchingOptions.filter(
     ({ id }, index) => index < maxOptionCount || selectedIds.includes(id),
   );

@@ -4,7 +4,8 @@ import { IconCircle } from '../../../components/IconCircle';
 import { Touchable } from '../../../components/Touchable';
 import { useReorderActions } from '../../../components/useReorderActions';
 import type { Photo } from '../../../models/photo';
-import { spacing } from '../../../theme/layout';
+import { DRAG_DELAY_MS, spacing } from '../../../theme/layout';
+import type { MoveOffset } from '../../../utils/arrays';
 import { SelectableCover } from '../SelectableCover';
 
 const THUMBNAIL_SIZE = 78;
@@ -19,7 +20,7 @@ type PhotoThumbnailProps = {
   isDragging: boolean;
   onSelect: () => void;
   onDragStart: () => void;
-  onMove: (offset: -1 | 1) => void;
+  onMove: (offset: MoveOffset) => void;
   onRemove: () => void;
 };
 
@@ -41,6 +42,7 @@ export function PhotoThumbnail({
         aria-label={t('wizard.photos.photo', { photoNumber })}
         accessibilityState={{ selected: isSelected }}
         onPress={onSelect}
+        delayLongPress={DRAG_DELAY_MS}
         onLongPress={onDragStart}
         {...reorderActions}
       >

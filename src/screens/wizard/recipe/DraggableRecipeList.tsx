@@ -1,21 +1,15 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList, {
-  type DragEndParams,
-  type RenderItemParams,
-} from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { AppText } from '../../../components/AppText';
+import { useRowDragProps } from '../../../components/useRowDragProps';
 import type { Recipe } from '../../../models/recipe';
 import { getRecipeBlocks, joinRecipeBlocks } from '../../../models/recipeOrder';
-import { useServices } from '../../../services/platformContext';
 import { centeredColumn, spacing } from '../../../theme/layout';
 import { RecipeBlockCard, type PositionedBlock } from './RecipeBlockCard';
 import type { OpenRecipeSheet } from './recipeSheet';
 import { useRecipeEditor } from './useRecipeEditor';
-
-// The drag and scroll gestures compete. Scrolling must activate first, except while a row is held.
-const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 
 type DraggableRecipeListProps = { recipe: Recipe; header: ReactElement; onOpenSheet: OpenRecipeSheet };
 
@@ -30,9 +24,8 @@ function getPositionedBlocks(recipe: Recipe): PositionedBlock[] {
 
 export function DraggableRecipeList({ recipe, header, onOpenSheet }: DraggableRecipeListProps) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const { editRecipe } = useRecipeEditor();
-  const [isDragging, setIsDragging] = useState(false);
+  const dragProps = useRowDragProps<PositionedBlock>(rows => editRecipe(() => joinRecipeBlocks(rows)));
   const blocks = useMemo(() => getPositionedBlocks(recipe), [recipe]);
 
   const renderBlock = useCallback(
@@ -42,25 +35,12 @@ export function DraggableRecipeList({ recipe, header, onOpenSheet }: DraggableRe
     [onOpenSheet],
   );
 
-  function handleDragBegin() {
-    haptics.playSelection();
-    setIsDragging(true);
-  }
-
-  function handleDragEnd({ from, to, data }: DragEndParams<PositionedBlock>) {
-    setIsDragging(false);
-    if (from !== to) editRecipe(() => joinRecipeBlocks(data));
-  }
-
   return (
     <DraggableFlatList
       data={blocks}
       keyExtractor={block => block.id}
       renderItem={renderBlock}
-      activationDistance={isDragging ? ACTIVATION_DISTANCES.dragging : ACTIVATION_DISTANCES.idle}
-      onDragBegin={handleDragBegin}
-      onPlaceholderIndexChange={() => haptics.playSelection()}
-      onDragEnd={handleDragEnd}
+      {...dragProps}
       ListHeaderComponent={header}
       ListFooterComponent={
         <View style={styles.footer}>

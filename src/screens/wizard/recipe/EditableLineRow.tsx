@@ -5,7 +5,7 @@ import { RecipeLineRow } from '../../../components/RecipeLineRow';
 import { useReorderActions } from '../../../components/useReorderActions';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import type { RecipeLine } from '../../../models/recipe';
-import { radii } from '../../../theme/layout';
+import { DRAG_DELAY_MS, radii } from '../../../theme/layout';
 import { useAppTheme } from '../../../theme/theme';
 import { MoveButton } from './MoveButton';
 import type { OpenRecipeSheet } from './recipeSheet';
@@ -32,6 +32,7 @@ export const EditableLineRow = memo(function EditableLineRow({
     <RecipeLineRow
       line={line}
       onPress={() => onOpenSheet({ type: 'lineEditor', line })}
+      delayLongPress={DRAG_DELAY_MS}
       onLongPress={onDrag}
       trailing={
         <View style={[styles.amount, { backgroundColor: colors.surfaceVariant }]}>

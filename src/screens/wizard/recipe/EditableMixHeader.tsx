@@ -4,7 +4,7 @@ import { MixHeader } from '../../../components/MixHeader';
 import { Touchable } from '../../../components/Touchable';
 import { useReorderActions } from '../../../components/useReorderActions';
 import type { Mix, RecipeLine } from '../../../models/recipe';
-import { spacing } from '../../../theme/layout';
+import { DRAG_DELAY_MS, spacing } from '../../../theme/layout';
 import { useAppTheme } from '../../../theme/theme';
 import { MoveButton } from './MoveButton';
 import type { OpenRecipeSheet } from './recipeSheet';
@@ -26,6 +26,7 @@ export function EditableMixHeader({ mix, lines, onDrag, onOpenSheet }: EditableM
     <View style={[styles.header, { backgroundColor: colors.primaryContainer }]}>
       <Touchable
         onPress={() => onOpenSheet({ type: 'mixEditor', mix })}
+        delayLongPress={DRAG_DELAY_MS}
         onLongPress={onDrag}
         style={styles.editButton}
         {...reorderActions}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import type { ColorName } from '../../../theme/colors';
+import { DRAG_DELAY_MS } from '../../../theme/layout';
 import type { OpenRecipeSheet } from './recipeSheet';
-
-const DRAG_DELAY_MS = 180;
 
 type MoveButtonProps = {
   id: string;

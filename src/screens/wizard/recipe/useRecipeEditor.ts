@@ -2,10 +2,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../../components/ToastProvider';
 import { MAX_LINE_COUNT, type Recipe } from '../../../models/recipe';
-import { moveLineOrMix, type MoveOffset } from '../../../models/recipeOrder';
+import { moveLineOrMix } from '../../../models/recipeOrder';
 import { useServices } from '../../../services/platformContext';
 import { selectDraftSession, updateDraft } from '../../../store/draftSlice';
 import { useAppDispatch } from '../../../store/hooks';
+import type { MoveOffset } from '../../../utils/arrays';
 
 /** The returned functions read the recipe when they are called, so a row can use them without subscribing to it. */
 export function useRecipeEditor() {
