@@ -16,11 +16,6 @@ const SHAPE_STYLES: Record<SurfaceShape, ViewStyle> = {
   other: { borderRadius: '22%', borderTopLeftRadius: '55%', borderBottomRightRadius: '45%' },
 };
 
-/** Returns the proportions in which to draw `shape` when its size is unknown. */
-export function getNominalSize(shape: SurfaceShape): FaceSize {
-  return { width: shape === 'rectangle' || shape === 'oval' ? 0.8 : 1, height: 1 };
-}
-
 type SurfacePreviewProps = {
   cover: Cover;
   shape: SurfaceShape;

@@ -124,6 +124,18 @@ describe('mergePaints', () => {
     });
   });
 
+  it('fills the target from editedSource', async () => {
+    const editedSource = { ...teal, swatchHex: '#008080' };
+    await mergePaints(database, { sourceId: teal.id, targetId: unusedGold.id, editedSource }, 1);
+    expect(await getPaint(database, unusedGold.id)).toMatchObject({ swatchHex: '#008080' });
+  });
+
+  it('does not store editedSource when the merge fails', async () => {
+    const merge = { sourceId: teal.id, targetId: 'unknown', editedSource: { ...teal, swatchHex: '#008080' } };
+    await expect(mergePaints(database, merge, 1)).rejects.toThrow();
+    expect(await getPaint(database, teal.id)).toMatchObject(teal);
+  });
+
   it('sets updatedAt on the pours of the source only', async () => {
     await mergePaints(database, { sourceId: teal.id, targetId: white.id }, 900);
     expect((await readLogbook(database)).pours.map(pour => pour.updatedAt)).toEqual([

@@ -1,17 +1,22 @@
-import { getPaintKey, type Paint, type PaintSortOrder, type PaintSummary } from '../models/paint';
+import {
+  getPaintKey,
+  type Paint,
+  type PaintQuery,
+  type PaintSortOrder,
+  type PaintSummary,
+} from '../models/paint';
 import { normalizeText } from '../utils/textNormalization';
 import { buildPaintUpdate, PAINT_COLUMNS } from './paintStatements';
 import { buildPourTimestampUpdate } from './pourRowStatements';
 import { selectOptionalRow, selectRows, sql } from './sql';
 import type { SqlDriver, SqlStatement } from './sqlDriver';
 
-export type PaintQuery = { searchText: string; sortOrder: PaintSortOrder };
-
 /** `meanRating` is null for an unused paint. */
 export type PaintDetail = PaintSummary & { meanRating: number | null };
 
 export type UpdatePaintResult = { status: 'saved' } | { status: 'duplicate'; existingPaint: Paint };
-export type PaintMerge = { sourceId: string; targetId: string };
+/** `editedSource` holds unsaved changes to the source, which are applied in the same transaction. */
+export type PaintMerge = { sourceId: string; targetId: string; editedSource?: Paint };
 
 const ORDER_TERMS: Record<PaintSortOrder, SqlStatement> = {
   usage: sql`usageCount DESC, paint.search_key`,
@@ -79,11 +84,12 @@ export async function updatePaint(database: SqlDriver, paint: Paint): Promise<Up
 /** Moves every line of the source to the target, fills the target's empty values, and deletes the source. */
 export async function mergePaints(
   database: SqlDriver,
-  { sourceId, targetId }: PaintMerge,
+  { sourceId, targetId, editedSource }: PaintMerge,
   timestamp: number,
 ): Promise<void> {
   if (sourceId === targetId) throw new Error('mergePaints requires sourceId to differ from targetId');
   await database.executeTransaction([
+    ...(editedSource ? [buildPaintUpdate(editedSource)] : []),
     buildPourTimestampUpdate(buildPaintPoursQuery(sourceId), timestamp),
     sql`UPDATE paint AS target
            SET swatch_hex = COALESCE(target.swatch_hex, source.swatch_hex),

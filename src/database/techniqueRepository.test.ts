@@ -61,17 +61,15 @@ describe('listTechniques', () => {
 describe('createTechnique', () => {
   it('returns a new custom technique with a trimmed name', async () => {
     expect(await createTechnique(database, { id: 'new', name: ' Wing  pour ' })).toEqual({
-      id: 'new',
-      name: 'Wing pour',
-      isCurated: false,
-      goToOrder: null,
+      status: 'created',
+      technique: { id: 'new', name: 'Wing pour', isCurated: false, goToOrder: null },
     });
   });
 
   it('returns the existing technique with the same normalized name', async () => {
     expect(await createTechnique(database, { id: 'new', name: 'DUTCH POUR' })).toMatchObject({
-      id: 'dutch-pour',
-      name: 'Dutch pour',
+      status: 'duplicate',
+      technique: { id: 'dutch-pour', name: 'Dutch pour' },
     });
   });
 });

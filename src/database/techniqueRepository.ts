@@ -4,6 +4,7 @@ import { selectOptionalRow, selectRequiredRow, selectRows, sql } from './sql';
 import type { SqlDriver, SqlStatement } from './sqlDriver';
 
 export type TechniqueName = Pick<Technique, 'id' | 'name'>;
+export type CreateTechniqueResult = { status: 'created' | 'duplicate'; technique: Technique };
 export type RenameTechniqueResult = { status: 'saved' } | { status: 'duplicate' };
 
 /** `replacementId` receives the pours of the deleted technique. It may be null if there are none. */
@@ -52,7 +53,10 @@ export async function listTechniques(database: SqlDriver): Promise<TechniqueSumm
 }
 
 /** Returns the new custom technique, or the existing technique with the same normalized name. */
-export async function createTechnique(database: SqlDriver, { id, name }: TechniqueName): Promise<Technique> {
+export async function createTechnique(
+  database: SqlDriver,
+  { id, name }: TechniqueName,
+): Promise<CreateTechniqueResult> {
   const nameKey = normalizeText(name);
   await database.executeTransaction([
     sql`INSERT INTO technique (id, name, name_key, is_curated)
@@ -63,7 +67,7 @@ export async function createTechnique(database: SqlDriver, { id, name }: Techniq
     database,
     sql`SELECT ${TECHNIQUE_COLUMNS} FROM technique WHERE name_key = ${nameKey}`,
   );
-  return toTechnique(row);
+  return { status: row.id === id ? 'created' : 'duplicate', technique: toTechnique(row) };
 }
 
 /** Rejects if the technique is curated. */

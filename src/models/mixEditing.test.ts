@@ -6,7 +6,9 @@ import {
   addLineToMix,
   appendSavedMix,
   getLinkableLines,
+  getMixCandidateLines,
   getMixesAvailableForPaint,
+  isMixNameTaken,
   linkMix,
   removeLineFromMix,
   unlinkMix,
@@ -123,5 +125,25 @@ describe('appendSavedMix', () => {
 
   it('returns null if the result would exceed 100 lines', () => {
     expect(appendSavedMix(buildRecipe(createRange(99).map(String)), savedMix, randomUUID)).toBeNull();
+  });
+});
+
+describe('isMixNameTaken', () => {
+  const recipe = buildRecipe([{ sea: ['blue', 'gray'] }]);
+
+  it('matches the normalized name of another mix', () => {
+    expect(isMixNameTaken(recipe, ' SEA ', 'new')).toBe(true);
+  });
+
+  it('ignores the mix with mixId', () => {
+    expect(isMixNameTaken(recipe, 'sea', 'sea')).toBe(false);
+  });
+});
+
+describe('getMixCandidateLines', () => {
+  it('omits the line whose paint was copied', () => {
+    const recipe = buildRecipe(['blue', 'gold']);
+    const copiedLine = { ...recipe.lines[0], id: 'copy' };
+    expect(getMixCandidateLines(recipe, copiedLine)).toMatchObject([{ id: 'copy' }, { id: 'gold' }]);
   });
 });

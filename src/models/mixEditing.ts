@@ -1,6 +1,7 @@
 import { isEquivalentText } from '../utils/textNormalization';
 import {
   getHouseMediums,
+  getProductKey,
   usesHouseMedium,
   type Mix,
   type PaintLine,
@@ -28,9 +29,20 @@ export function findMixByName(recipe: Recipe, name: string): Mix | undefined {
   return recipe.mixes.find(mix => isEquivalentText(mix.name, name));
 }
 
+/** Returns true if a mix other than `mixId` has `name`. */
+export function isMixNameTaken(recipe: Recipe, name: string, mixId: string): boolean {
+  return recipe.mixes.some(mix => mix.id !== mixId && isEquivalentText(mix.name, name));
+}
+
 /** Returns the lines outside any mix and those of `mixId`, because a line belongs to at most one mix. */
 export function getLinkableLines(recipe: Recipe, mixId?: string): RecipeLine[] {
   return recipe.lines.filter(line => line.mixId === null || line.mixId === mixId);
+}
+
+/** Returns `copiedLine`, followed by the linkable lines that do not use its paint. */
+export function getMixCandidateLines(recipe: Recipe, copiedLine: PaintLine): RecipeLine[] {
+  const productKey = getProductKey(copiedLine);
+  return [copiedLine, ...getLinkableLines(recipe).filter(line => getProductKey(line) !== productKey)];
 }
 
 /** Creates or renames `mix`, and makes `lineIds` its only lines. */

@@ -19,10 +19,19 @@ export type Paint = z.infer<typeof paintSchema>;
 /** `usageCount` is the number of distinct pours that use the paint. */
 export type PaintSummary = Paint & { usageCount: number };
 
-export type PaintSortOrder = 'usage' | 'name';
+export const PAINT_SORT_ORDERS = ['usage', 'name'] as const;
+
+export type PaintSortOrder = (typeof PAINT_SORT_ORDERS)[number];
+export type PaintQuery = { searchText: string; sortOrder: PaintSortOrder };
+
+export const DEFAULT_PAINT_QUERY: PaintQuery = { searchText: '', sortOrder: 'usage' };
 
 /** Two paints with equal keys are the same library paint. */
 export function getPaintKey(paint: Pick<Paint, 'brand' | 'colorName'>): string {
   // normalizeText never returns a line feed, so the separator is unambiguous.
   return `${normalizeText(paint.colorName)}\n${normalizeText(paint.brand)}`;
+}
+
+export function countBrands(paints: Paint[]): number {
+  return new Set(paints.map(paint => normalizeText(paint.brand))).size;
 }

@@ -6,6 +6,7 @@ import { getSurfaceArea } from './surfaceArea';
 /** Fluid ounces appear only in estimates, and are never stored in a recipe. */
 export type MeasureUnit = AmountUnit | 'flOz';
 
+export const MAX_MULTIPLIER = 1000;
 const SCALE_FACTOR_PRECISION = 12;
 
 /**

@@ -1,4 +1,4 @@
-import { CENTIMETERS_PER_INCH, type LengthUnit, type Surface } from './surface';
+import { CENTIMETERS_PER_INCH, type LengthUnit, type Surface, type SurfaceShape } from './surface';
 
 export type FaceSize = { width: number; height: number };
 
@@ -26,4 +26,9 @@ export function getSurfaceArea(surface: Surface): number | null {
   return surface.shape === 'circle' || surface.shape === 'oval'
     ? (Math.PI / 4) * size.width * size.height + getEllipsePerimeter(size) * depth
     : size.width * size.height + 2 * (size.width + size.height) * depth;
+}
+
+/** Returns the proportions in which to draw `shape` when its size is unknown. */
+export function getNominalSize(shape: SurfaceShape): FaceSize {
+  return { width: shape === 'rectangle' || shape === 'oval' ? 0.8 : 1, height: 1 };
 }

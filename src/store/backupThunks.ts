@@ -2,6 +2,7 @@ import type { TaskOptions } from '../models/backup/backupTask';
 import type { RestoreCounts, RestorePreview } from '../workflows/backup/previewRestore';
 import { restoreBackup } from '../workflows/backup/restoreBackup';
 import { backupApi } from './backupApi';
+import { resetSearchAndFilters } from './gallerySlice';
 import { updateSettings } from './settingsSlice';
 import type { AppThunk } from './store';
 
@@ -16,7 +17,8 @@ export function restoreLogbook(
   return async (dispatch, _getState, services) => {
     const counts = await restoreBackup(services, preview, replacedPourIds, options);
     dispatch(backupApi.util.invalidateTags(['Logbook']));
-    if (preview.plan.localPours.length > 0) return { counts, hasSettingsError: false };
+    if (preview.plan.newPours.length > 0) dispatch(resetSearchAndFilters({}));
+    if (!preview.plan.isLogbookEmpty) return { counts, hasSettingsError: false };
 
     // The logbook now equals the backup, which the user has just selected from outside the app.
     await dispatch(backupApi.endpoints.recordBackup.initiate({ createdAt: preview.createdAt }));

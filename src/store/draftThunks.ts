@@ -22,6 +22,7 @@ import {
   selectDraftSession,
   selectOpenDraftSession,
 } from './draftSlice';
+import { resetSearchAndFilters } from './gallerySlice';
 import { pourApi } from './pourApi';
 import { selectSettings } from './settingsSlice';
 import type { AppThunk } from './store';
@@ -92,6 +93,8 @@ export function saveDraft(): AppThunk<Promise<void>> {
     if (!session) return;
     const content = parseDraft(session.draft, locale.decimalSeparator, idGenerator.createId);
     await dispatch(pourApi.endpoints.savePour.initiate(content, { track: false })).unwrap();
+    // The search and filters could hide the new pour.
+    if (session.mode !== 'edit') dispatch(resetSearchAndFilters({}));
     dispatch(closeDraft());
   };
 }

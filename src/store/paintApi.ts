@@ -7,10 +7,9 @@ import {
   updatePaint,
   type PaintDetail,
   type PaintMerge,
-  type PaintQuery,
   type UpdatePaintResult,
 } from '../database/paintRepository';
-import type { Paint, PaintSummary } from '../models/paint';
+import type { Paint, PaintQuery, PaintSummary } from '../models/paint';
 import {
   createMutationOptions,
   createPourPageOptions,

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { Logbook } from '../logbook';
 import type { Paint } from '../paint';
-import type { Pour } from '../pour';
+import { getPhotoFileNames, type Pour } from '../pour';
 import type { RecipeLine } from '../recipe';
 import type { Tag } from '../tag';
 import type { Technique } from '../technique';
@@ -26,6 +26,8 @@ export type PourConflict = {
   /** The pour that is stored if the user selects the backup's version. */
   backupPour: Pour;
   differingFields: (typeof COMPARED_FIELDS)[number][];
+  /** The number of photos in `localPour` that `backupPour` lacks. */
+  removedPhotoCount: number;
 };
 
 type LibraryMerge = {
@@ -38,6 +40,8 @@ type LibraryMerge = {
 export type RestorePlan = {
   library: LibraryMerge;
   localPours: Pour[];
+  /** True if the logbook has no pours. The restore then also applies the settings of the backup. */
+  isLogbookEmpty: boolean;
   newPours: Pour[];
   conflicts: PourConflict[];
 };
@@ -74,7 +78,9 @@ function comparePours(localPour: Pour, backupPour: Pour, library: LibraryMerge):
   const differingFields = COMPARED_FIELDS.filter(
     field => !dequal(resolvedLocalPour[field], backupPour[field]),
   );
-  return { localPour, backupPour, differingFields };
+  const backupFileNames = getPhotoFileNames([backupPour]);
+  const removedPhotoCount = localPour.photos.filter(photo => !backupFileNames.has(photo.fileName)).length;
+  return { localPour, backupPour, differingFields, removedPhotoCount };
 }
 
 export function createRestorePlan(logbook: Logbook, manifest: Manifest): RestorePlan {
@@ -83,7 +89,13 @@ export function createRestorePlan(logbook: Logbook, manifest: Manifest): Restore
     paints: mergeBackupPaints(logbook.paints, manifest.paints),
     tags: mergeBackupTags(logbook.tags, manifest.tags),
   };
-  const plan: RestorePlan = { library, localPours: logbook.pours, newPours: [], conflicts: [] };
+  const plan: RestorePlan = {
+    library,
+    localPours: logbook.pours,
+    isLogbookEmpty: logbook.pours.length === 0,
+    newPours: [],
+    conflicts: [],
+  };
   const localPoursById = new Map(logbook.pours.map(pour => [pour.id, pour]));
 
   for (const manifestPour of manifest.pours) {

@@ -15,7 +15,6 @@ import { GalleryHeader } from './GalleryHeader';
 import { LogPourButton } from './LogPourButton';
 import { PourGrid } from './PourGrid';
 import { usePanePourId } from './usePanePourId';
-import { useResetQueryOnNewPour } from './useResetQueryOnNewPour';
 
 // Prevents each keystroke in the search field from rendering the pane.
 const MemoizedDetailView = memo(PourDetailView);
@@ -28,7 +27,6 @@ export function GalleryScreen() {
   const selectedPourId = useAppSelector(selectSelectedPourId);
   const panePourId = usePanePourId(query, selectedPourId);
   const { data: totalCount } = useCountPoursQuery(DEFAULT_GALLERY_QUERY);
-  useResetQueryOnNewPour(totalCount);
   // An open modal belongs to this screen, so no route is pushed behind it.
   useDetailRouteOnCollapse(action ? null : selectedPourId, openPour);
 

@@ -10,7 +10,7 @@ import { PaintFields } from '../../components/PaintFields';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useModalController } from '../../components/useModalController';
 import { WriteErrorNotice } from '../../components/WriteErrorNotice';
-import type { Paint } from '../../models/paint';
+import { DEFAULT_PAINT_QUERY, type Paint } from '../../models/paint';
 import { createPaintInput, parsePaintInput } from '../../models/paintInput';
 import { useListPaintsQuery, useMergePaintsMutation, useUpdatePaintMutation } from '../../store/paintApi';
 
@@ -26,7 +26,7 @@ export function EditPaintSheet({ paint, isLinkAutoFocused, onSaved, onClosed }: 
   const { t } = useTranslation();
   const controller = useModalController(onClosed);
   const { isRunning, error, runAction } = useAsyncAction();
-  const { data: libraryPaints } = useListPaintsQuery({ searchText: '', sortOrder: 'usage' });
+  const { data: libraryPaints } = useListPaintsQuery(DEFAULT_PAINT_QUERY);
   const [updatePaint] = useUpdatePaintMutation();
   const [mergePaints] = useMergePaintsMutation();
   const [input, setInput] = useState(() => createPaintInput(paint));
@@ -47,9 +47,8 @@ export function EditPaintSheet({ paint, isLinkAutoFocused, onSaved, onClosed }: 
 
   async function mergeIntoPaint(targetId: string) {
     if (!values) return;
-    // A merge fills the empty values of the target from the stored source, so this edit is stored first.
-    await updatePaint({ ...paint, swatchHex: values.swatchHex, purchaseUrl: values.purchaseUrl }).unwrap();
-    await mergePaints({ sourceId: paint.id, targetId }).unwrap();
+    const editedSource = { ...paint, swatchHex: values.swatchHex, purchaseUrl: values.purchaseUrl };
+    await mergePaints({ sourceId: paint.id, targetId, editedSource }).unwrap();
     onSaved(targetId);
   }
 

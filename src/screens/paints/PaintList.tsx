@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import type { PaintQuery } from '../../database/paintRepository';
-import type { PaintSummary } from '../../models/paint';
+import type { PaintQuery, PaintSummary } from '../../models/paint';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { spacing } from '../../theme/layout';
 import { PaintRow } from './PaintRow';

@@ -5,12 +5,8 @@ import { AppText } from '../../components/AppText';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TitleRow } from '../../components/TitleRow';
-import type { PaintQuery } from '../../database/paintRepository';
-import type { Paint, PaintSortOrder } from '../../models/paint';
+import { countBrands, PAINT_SORT_ORDERS, type Paint, type PaintQuery } from '../../models/paint';
 import { spacing } from '../../theme/layout';
-import { normalizeText } from '../../utils/textNormalization';
-
-const SORT_ORDERS: PaintSortOrder[] = ['usage', 'name'];
 
 type PaintsHeaderProps = {
   /** Undefined until the library has loaded. */
@@ -37,7 +33,7 @@ export function PaintsHeader({ libraryPaints, query, onChangeQuery }: PaintsHead
           />
           <SegmentedControl
             label={t('paints.sortOrder')}
-            values={SORT_ORDERS}
+            values={PAINT_SORT_ORDERS}
             selectedValue={query.sortOrder}
             getLabel={sortOrder => t(`paints.sortOrders.${sortOrder}`)}
             onChange={sortOrder => onChangeQuery({ ...query, sortOrder })}
@@ -50,7 +46,7 @@ export function PaintsHeader({ libraryPaints, query, onChangeQuery }: PaintsHead
 
 function LibraryCounts({ paints }: { paints: Paint[] }) {
   const { t } = useTranslation();
-  const brandCount = useMemo(() => new Set(paints.map(paint => normalizeText(paint.brand))).size, [paints]);
+  const brandCount = useMemo(() => countBrands(paints), [paints]);
   return (
     <AppText variant="secondary" color="onSurfaceVariant">
       {t('paints.colorCount', { count: paints.length })} · {t('paints.brandCount', { count: brandCount })}

@@ -7,7 +7,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { SplitView } from '../../components/SplitView';
-import type { PaintQuery } from '../../database/paintRepository';
+import { DEFAULT_PAINT_QUERY } from '../../models/paint';
 import { useDetailRouteOnCollapse } from '../../navigation/useDetailRouteOnCollapse';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -25,7 +25,7 @@ export function PaintsScreen() {
   const dispatch = useAppDispatch();
   const isSplitView = useIsSplitView();
   const { openPaint } = useLogbookNavigation();
-  const [query, setQuery] = useState<PaintQuery>({ searchText: '', sortOrder: 'usage' });
+  const [query, setQuery] = useState(DEFAULT_PAINT_QUERY);
   const [action, setAction] = useState<PaintAction | null>(null);
   const { data: libraryPaints } = useListPaintsQuery({ ...query, searchText: '' });
   const { data: matchingPaints, isError, refetch } = useListPaintsQuery(query);

@@ -10,10 +10,11 @@ import { SurfaceChoices } from '../../components/SurfaceChoices';
 import { SurfaceLengthFields } from '../../components/SurfaceLengthFields';
 import { TitleRow } from '../../components/TitleRow';
 import { hasSameSize, listRepeatSurfaces } from '../../models/commonSizes';
+import { MAX_MULTIPLIER } from '../../models/scaling';
 import type { Surface } from '../../models/surface';
 import { useServices } from '../../services/platformContext';
 import { formatNumberInput } from '../../utils/numberParsing';
-import { MAX_MULTIPLIER, type RepeatTarget } from './useRepeatTarget';
+import type { RepeatTarget } from './useRepeatTarget';
 
 const COMMON_MULTIPLIERS = [0.5, 1, 1.5, 2, 3];
 

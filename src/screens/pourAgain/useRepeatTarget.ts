@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { getScaleFactor } from '../../models/scaling';
+import { getScaleFactor, MAX_MULTIPLIER } from '../../models/scaling';
 import type { Surface } from '../../models/surface';
 import { createSurfaceInput, parseSurfaceInput, parsePartialSurface } from '../../models/surfaceInput';
 import { useServices } from '../../services/platformContext';
 import { parseQuantity } from '../../utils/numberParsing';
-
-export const MAX_MULTIPLIER = 1000;
 
 export type RepeatTarget = ReturnType<typeof useRepeatTarget>;
 

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { PourCover } from '../../components/PourCover';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { PourConflict } from '../../models/backup/restorePlan';
-import { getCover, getPhotoFileNames } from '../../models/pour';
+import { getCover } from '../../models/pour';
 import { radii, spacing } from '../../theme/layout';
 
 const VERSIONS = ['local', 'backup'] as const;
@@ -17,9 +17,7 @@ type ConflictRowProps = {
 
 export function ConflictRow({ conflict, isReplaced, onChange }: ConflictRowProps) {
   const { t } = useTranslation();
-  const { localPour, backupPour, differingFields } = conflict;
-  const backupFileNames = getPhotoFileNames([backupPour]);
-  const removedPhotoCount = localPour.photos.filter(photo => !backupFileNames.has(photo.fileName)).length;
+  const { localPour, backupPour, differingFields, removedPhotoCount } = conflict;
   const fields = differingFields.map(field => t(`backup.conflicts.fields.${field}`)).join(', ');
 
   return (

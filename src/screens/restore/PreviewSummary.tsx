@@ -34,7 +34,7 @@ export function PreviewSummary({ preview }: { preview: RestorePreview }) {
           <RestoreCountList counts={preview.counts} />
         </Section>
       )}
-      {preview.plan.localPours.length === 0 && (
+      {preview.plan.isLogbookEmpty && (
         <AppText variant="secondary" color="onSurfaceVariant">
           {t('backup.restore.settingsNote')}
         </AppText>

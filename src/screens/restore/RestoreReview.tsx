@@ -25,9 +25,9 @@ type RestoreReviewProps = SelectionProps & { preview: RestorePreview; onRestore:
 export function RestoreReview({ preview, replacedPourIds, onChange, onRestore }: RestoreReviewProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { conflicts, localPours } = preview.plan;
+  const { conflicts, isLogbookEmpty } = preview.plan;
   const replacedCount = replacedPourIds.size;
-  const hasChanges = replacedCount > 0 || hasAdditions(preview.counts) || localPours.length === 0;
+  const hasChanges = replacedCount > 0 || hasAdditions(preview.counts) || isLogbookEmpty;
 
   function setIsReplaced(pourId: string, isReplaced: boolean) {
     const pourIds = new Set(replacedPourIds);

@@ -32,8 +32,8 @@ export function TechniqueActionModal({ action, techniques, onChange }: Technique
   const clearAction = () => onChange(null);
 
   async function submitNewName(name: string): Promise<NameSubmission> {
-    const { id } = await createTechnique(name).unwrap();
-    if (techniques.some(technique => technique.id === id)) return duplicateRejection;
+    const { status } = await createTechnique(name).unwrap();
+    if (status === 'duplicate') return duplicateRejection;
     const message = t('techniques.added', { name });
     return { status: 'accepted', nextAction: () => showToast({ tone: 'success', message }) };
   }

@@ -61,7 +61,7 @@ export async function restoreBackup(
     options.onProgress?.({ step: 'committing', fraction: 0.9 });
     await deleteWorkDirectory(services, 'restore/extracted');
     // The last backup of an existing logbook may lack these pours, so they count as changed since then.
-    const isMerge = plan.localPours.length > 0;
+    const isMerge = !plan.isLogbookEmpty;
     await writeLogbook(database, isMerge ? setUpdateTimestamps(records, clock.getTimestamp()) : records);
   } catch (error) {
     await deleteTransferredPhotos(services, transfers).catch(crashReporter.reportError);

@@ -26,6 +26,18 @@ describe('pours that differ', () => {
     expect(plan.conflicts).toMatchObject([{ differingFields: ['title', 'rating'] }]);
   });
 
+  it('counts the local photos that the backup version lacks', async () => {
+    const sharedPhoto = buildPhoto();
+    const { services, archive } = await createConflict(
+      { photos: [sharedPhoto, buildPhoto()] },
+      { photos: [sharedPhoto] },
+    );
+
+    const { plan } = await previewArchive(services, archive);
+
+    expect(plan.conflicts).toMatchObject([{ removedPhotoCount: 1 }]);
+  });
+
   it('does not list a pour whose only difference is a local sale', async () => {
     const { services, archive } = await createConflict({ sale: buildSale(), updatedAt: 1 }, {});
 

@@ -8,20 +8,21 @@ import { PourCover } from '../../../components/PourCover';
 import { StarRating } from '../../../components/StarRating';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import type { PourDraft, WizardStep } from '../../../models/draft';
-import { getPaintKey } from '../../../models/paint';
 import { getCover } from '../../../models/pour';
-import { getPaintLines, type Recipe } from '../../../models/recipe';
+import type { Recipe } from '../../../models/recipe';
+import { getRecipePaintKeys } from '../../../models/recipeEditing';
 import { parseSurfaceInput, type SurfaceInput } from '../../../models/surfaceInput';
 import { useServices } from '../../../services/platformContext';
 import { useListTechniquesQuery } from '../../../store/techniqueApi';
 import { radii, spacing } from '../../../theme/layout';
 
-function useRecipeSummary({ lines, mixes }: Recipe): string {
+function useRecipeSummary(recipe: Recipe): string {
   const { t } = useTranslation();
   const { formatLineName } = useFormatters();
+  const { lines, mixes } = recipe;
   if (lines.length === 0) return t('wizard.review.noRecipe');
 
-  const paintCount = new Set(getPaintLines(lines).map(line => getPaintKey(line.paint))).size;
+  const paintCount = getRecipePaintKeys(recipe).size;
   return [
     paintCount > 0 && t('wizard.review.paintCount', { count: paintCount }),
     mixes.length > 0 && t('wizard.review.mixCount', { count: mixes.length }),

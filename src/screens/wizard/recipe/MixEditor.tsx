@@ -11,7 +11,13 @@ import { TextField } from '../../../components/TextField';
 import { useModalController } from '../../../components/useModalController';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import { TEXT_RULES } from '../../../models/fields';
-import { findMixByName, getLinkableLines, linkMix, unlinkMix } from '../../../models/mixEditing';
+import {
+  getLinkableLines,
+  getMixCandidateLines,
+  isMixNameTaken,
+  linkMix,
+  unlinkMix,
+} from '../../../models/mixEditing';
 import {
   getMixLines,
   getPaintLines,
@@ -37,10 +43,11 @@ type MixEditorProps = {
 
 function getInitialState({ recipe, mix, copiedLine }: MixEditorProps) {
   if (copiedLine) {
-    const otherLines = getLinkableLines(recipe).filter(
-      line => line.kind !== 'paint' || line.paint.id !== copiedLine.paint.id,
-    );
-    return { lines: [copiedLine, ...otherLines], initialLineIds: [copiedLine.id], initialName: '' };
+    return {
+      lines: getMixCandidateLines(recipe, copiedLine),
+      initialLineIds: [copiedLine.id],
+      initialName: '',
+    };
   }
   return {
     lines: getLinkableLines(recipe, mix?.id),
@@ -62,11 +69,9 @@ export function MixEditor(props: MixEditorProps) {
   const [lineIds, setLineIds] = useState(initialLineIds);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const mixWithName = findMixByName(recipe, name);
-  const nameError =
-    mixWithName && mixWithName.id !== mixId
-      ? t('recipe.mix.duplicateName')
-      : formatTextError(name, TEXT_RULES.mixName, t('validation.nameRequired'));
+  const nameError = isMixNameTaken(recipe, name, mixId)
+    ? t('recipe.mix.duplicateName')
+    : formatTextError(name, TEXT_RULES.mixName, t('validation.nameRequired'));
   const hasEnoughLines = lineIds.length >= MIN_MIX_LINE_COUNT;
   const hasPaint = getPaintLines(lines).some(line => lineIds.includes(line.id));
 

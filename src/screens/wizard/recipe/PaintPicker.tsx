@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ErrorState } from '../../../components/ErrorState';
 import { useModalController } from '../../../components/useModalController';
-import type { Paint } from '../../../models/paint';
+import { DEFAULT_PAINT_QUERY, type Paint } from '../../../models/paint';
 import { getSelectablePaints } from '../../../models/paintSelection';
 import type { Recipe } from '../../../models/recipe';
 import { appendPaint, canAppendLines } from '../../../models/recipeEditing';
@@ -22,11 +22,7 @@ export function PaintPicker({ recipe, onClosed }: { recipe: Recipe; onClosed: ()
   const [searchText, setSearchText] = useState('');
   const [isNewPaintOpen, setIsNewPaintOpen] = useState(false);
   // The search runs in memory, because it also covers paints that exist only in the draft.
-  const {
-    data: libraryPaints,
-    isError,
-    refetch,
-  } = useListPaintsQuery({ searchText: '', sortOrder: 'usage' });
+  const { data: libraryPaints, isError, refetch } = useListPaintsQuery(DEFAULT_PAINT_QUERY);
   const paints = useMemo(
     () => libraryPaints && getSelectablePaints(libraryPaints, recipe),
     [libraryPaints, recipe],

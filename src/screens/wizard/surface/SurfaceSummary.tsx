@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { getNominalSize, SurfacePreview } from '../../../components/SurfacePreview';
+import { SurfacePreview } from '../../../components/SurfacePreview';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import { estimatePaint } from '../../../models/paintEstimate';
 import type { Cover } from '../../../models/pour';
 import { roundAmount } from '../../../models/scaling';
 import type { Surface } from '../../../models/surface';
-import { getFaceSize } from '../../../models/surfaceArea';
+import { getFaceSize, getNominalSize } from '../../../models/surfaceArea';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSettings } from '../../../store/settingsSlice';
 import { radii, spacing } from '../../../theme/layout';

@@ -28,7 +28,7 @@ export function TechniqueStep({ techniqueId }: { techniqueId: string | null }) {
   }
 
   async function addTechnique(name: string): Promise<NameSubmission> {
-    const technique = await createTechnique(name).unwrap();
+    const { technique } = await createTechnique(name).unwrap();
     selectTechnique(technique.id);
     // The new row is below the curated list, outside the viewport.
     const message = t('wizard.technique.selected', { name: technique.name });
