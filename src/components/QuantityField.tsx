@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../i18n/I18nProvider';
 import { useServices } from '../services/platformContext';
 import { formatNumberInput, parseOptionalQuantity, parseQuantity } from '../utils/numberParsing';
 import { TextField, type TextFieldProps } from './TextField';
@@ -12,7 +12,7 @@ type QuantityFieldProps = Omit<TextFieldProps, 'errorMessage' | 'onBlur'> & {
 
 /** A field for a positive number. It displays its own parse error, and the parsed value on blur. */
 export function QuantityField({ maxValue, isRequired = false, ...fieldProps }: QuantityFieldProps) {
-  const { t } = useTranslation();
+  const { formatQuantityError } = useFormatters();
   const { decimalSeparator } = useServices().locale;
   const parseText = isRequired ? parseQuantity : parseOptionalQuantity;
   const result = parseText(fieldProps.value, decimalSeparator, maxValue);
@@ -26,7 +26,7 @@ export function QuantityField({ maxValue, isRequired = false, ...fieldProps }: Q
     <TextField
       selectTextOnFocus
       inputMode="decimal"
-      errorMessage={result.isValid ? undefined : t(`validation.number.${result.errorCode}`, { maxValue })}
+      errorMessage={formatQuantityError(result, maxValue)}
       onBlur={showParsedValue}
       {...fieldProps}
     />

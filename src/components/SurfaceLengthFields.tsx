@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFormatters } from '../i18n/I18nProvider';
 import { MAX_LENGTH } from '../models/surface';
 import {
   getLengthText,
@@ -21,6 +22,7 @@ type SurfaceLengthFieldsProps = { input: SurfaceInput; onChange: (input: Surface
 /** The lengths of the selected shape in one row, with their error messages below it. */
 export function SurfaceLengthFields({ input, onChange }: SurfaceLengthFieldsProps) {
   const { t } = useTranslation();
+  const { formatQuantityError } = useFormatters();
   const { decimalSeparator } = useServices().locale;
   const { fontScale } = useWindowDimensions();
   const dimensions = getShapeDimensions(input.shape);
@@ -44,12 +46,12 @@ export function SurfaceLengthFields({ input, onChange }: SurfaceLengthFieldsProp
   }
 
   function renderError(dimension: Dimension) {
-    const result = parseLength(input, dimension, decimalSeparator);
+    const quantityError = formatQuantityError(parseLength(input, dimension, decimalSeparator), maxValue);
     const isCopyOfWidth = input.shape === 'square' && dimension === 'height';
-    if (result.isValid || isCopyOfWidth) return null;
+    if (quantityError === undefined || isCopyOfWidth) return null;
     const message = t('surface.lengthError', {
       dimension: t(`surface.dimensions.${dimension}`),
-      message: t(`validation.number.${result.errorCode}`, { maxValue }),
+      message: quantityError,
     });
     return <FieldError key={dimension} message={message} />;
   }

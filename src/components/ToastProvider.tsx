@@ -9,11 +9,13 @@ type ToastState = {
   toast: Toast | null;
   activeHostId?: string;
   /** Makes `hostId` the active host. Returns the function that unregisters it. */
-  registerHost?: (hostId: string) => () => void;
+  registerHost: (hostId: string) => () => void;
 };
 
-const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
-export const ToastStateContext = createContext<ToastState>({ toast: null });
+type ToastActions = { showError: (message: string) => void; showSuccess: (message: string) => void };
+
+const ToastActionsContext = createContext<ToastActions | null>(null);
+export const ToastStateContext = createContext<ToastState | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -31,19 +33,26 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timeout);
   }, [toast]);
 
+  const actions = useMemo<ToastActions>(
+    () => ({
+      showError: message => setToast({ tone: 'error', message }),
+      showSuccess: message => setToast({ tone: 'success', message }),
+    }),
+    [],
+  );
   const state = useMemo(
     () => ({ toast, activeHostId: hostIds.at(-1), registerHost }),
     [toast, hostIds, registerHost],
   );
   return (
-    <ShowToastContext value={setToast}>
+    <ToastActionsContext value={actions}>
       <ToastStateContext value={state}>{children}</ToastStateContext>
-    </ShowToastContext>
+    </ToastActionsContext>
   );
 }
 
-export function useShowToast(): (toast: Toast) => void {
-  const showToast = useContext(ShowToastContext);
-  if (!showToast) throw new Error('useShowToast requires a ToastProvider ancestor');
-  return showToast;
+export function useToast(): ToastActions {
+  const actions = useContext(ToastActionsContext);
+  if (!actions) throw new Error('useToast requires a ToastProvider ancestor');
+  return actions;
 }

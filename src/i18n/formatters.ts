@@ -6,7 +6,8 @@ import type { MeasureUnit } from '../models/scaling';
 import type { Surface } from '../models/surface';
 import { getCurrencyDecimalCount, toMajorUnits } from '../utils/currencies';
 import { parseDateString } from '../utils/dates';
-import { MAX_QUANTITY_DECIMAL_COUNT } from '../utils/numberParsing';
+import { MAX_QUANTITY_DECIMAL_COUNT, type NumberErrorCode } from '../utils/numberParsing';
+import type { Result } from '../utils/result';
 import { roundDecimal } from '../utils/rounding';
 
 const FRACTION_DISPLAY_UNITS = ['parts', 'tsp', 'tbsp', 'cup'];
@@ -106,8 +107,16 @@ export function createFormatters(t: TFunction, languageTag: string) {
     return undefined;
   }
 
-  function formatWriteError(error: unknown): string {
-    return t(getErrorCode(error) === 'storageFull' ? 'errors.storageFull' : 'errors.writeFailed');
+  /** Returns undefined if `result` is valid. */
+  function formatQuantityError(
+    result: Result<unknown, NumberErrorCode>,
+    maxValue: number,
+  ): string | undefined {
+    return result.isValid ? undefined : t(`validation.number.${result.errorCode}`, { maxValue });
+  }
+
+  function formatWriteError(error: unknown, fallbackMessage: string = t('errors.writeFailed')): string {
+    return getErrorCode(error) === 'storageFull' ? t('errors.storageFull') : fallbackMessage;
   }
 
   return {
@@ -121,6 +130,7 @@ export function createFormatters(t: TFunction, languageTag: string) {
     formatDepth,
     formatSize,
     formatTextError,
+    formatQuantityError,
     formatWriteError,
   };
 }

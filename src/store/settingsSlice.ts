@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { getErrorCode } from '../models/errors';
 import { DEFAULT_COVERAGE_RATE, settingsSchema, type Settings } from '../models/settings';
 import { readStoredJson } from '../services/keyValueStorage';
 import type { AppThunk } from './store';
@@ -50,7 +51,10 @@ export function loadSettings(): AppThunk<Promise<void>> {
   };
 }
 
-/** Applies `changes` immediately. If the write fails, reverts to the stored settings and rejects. */
+/**
+ * Applies `changes` immediately.
+ * If the write fails, reverts to the stored settings and rejects with an ErrorCode.
+ */
 export function updateSettings(changes: Partial<Settings>): AppThunk<Promise<void>> {
   return async (dispatch, getState, { keyValueStorage, crashReporter }) => {
     const settings = { ...selectSettings(getState()), ...changes };
@@ -63,7 +67,7 @@ export function updateSettings(changes: Partial<Settings>): AppThunk<Promise<voi
       const isLatestUpdate = selectSettings(getState()) === settings;
       if (isLatestUpdate) dispatch(setCurrentSettings(getState().settings.stored));
       crashReporter.reportError(error);
-      throw error;
+      throw getErrorCode(error);
     }
   };
 }

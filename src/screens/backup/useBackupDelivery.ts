@@ -12,7 +12,7 @@ type DeliveryMethod = 'save' | 'share';
 
 /** Copies `backup` out of the cache, and records it as the last backup once that is confirmed. */
 export function useBackupDelivery(backup: CreatedBackup) {
-  const { crashReporter, documentPicker, haptics, sharing } = useServices();
+  const { documentPicker, haptics, sharing } = useServices();
   const [recordBackup] = useRecordBackupMutation();
   const { isRunning, error, runAction } = useAsyncAction();
   const [status, setStatus] = useState<DeliveryStatus>('ready');
@@ -26,16 +26,11 @@ export function useBackupDelivery(backup: CreatedBackup) {
 
   async function deliverFile(method: DeliveryMethod) {
     setLastMethod(method);
-    try {
-      if (method === 'share') {
-        await sharing.shareFile(backup.path, ZIP_MIME_TYPE);
-        setStatus('unconfirmed');
-      } else if ((await documentPicker.saveFile(backup.path, ZIP_MIME_TYPE)) === 'saved') {
-        confirmDelivery('saved');
-      }
-    } catch (deliveryError) {
-      crashReporter.reportError(deliveryError);
-      throw deliveryError;
+    if (method === 'share') {
+      await sharing.shareFile(backup.path, ZIP_MIME_TYPE);
+      setStatus('unconfirmed');
+    } else if ((await documentPicker.saveFile(backup.path, ZIP_MIME_TYPE)) === 'saved') {
+      confirmDelivery('saved');
     }
   }
 

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShowToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/ToastProvider';
 import { useServices } from '../../services/platformContext';
 import { isWebUrl } from '../../utils/links';
 
@@ -8,13 +8,13 @@ import { isWebUrl } from '../../utils/links';
 export function useOpenPurchaseUrl(): (url: string) => void {
   const { t } = useTranslation();
   const { linking } = useServices();
-  const showToast = useShowToast();
+  const { showError } = useToast();
   return useCallback(
     url => {
-      const showFailure = () => showToast({ tone: 'error', message: t('paints.linkFailed') });
+      const showFailure = () => showError(t('paints.linkFailed'));
       if (isWebUrl(url)) linking.openUrl(url).catch(showFailure);
       else showFailure();
     },
-    [linking, showToast, t],
+    [linking, showError, t],
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RatingInput } from '../../components/RatingInput';
-import { useShowToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/ToastProvider';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { PourDetail } from '../../models/pour';
@@ -18,7 +18,7 @@ export function OverviewSection({ pour }: { pour: PourDetail }) {
   const { t } = useTranslation();
   const { formatDate, formatDepth, formatSize, formatWriteError } = useFormatters();
   const { openEditWizard, openFilteredGallery } = useLogbookNavigation();
-  const showToast = useShowToast();
+  const { showError } = useToast();
   const [ratePour] = useRatePourMutation();
   const { type, shape } = pour.surface;
   const sizeText = formatSize(pour.surface);
@@ -26,7 +26,7 @@ export function OverviewSection({ pour }: { pour: PourDetail }) {
   function saveRating(rating: number) {
     ratePour({ pourId: pour.id, rating })
       .unwrap()
-      .catch(error => showToast({ tone: 'error', message: formatWriteError(error) }));
+      .catch(error => showError(formatWriteError(error)));
   }
 
   return (

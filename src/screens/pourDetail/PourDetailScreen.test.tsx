@@ -274,6 +274,18 @@ describe('sharing', () => {
     expect(shareFile).toHaveBeenCalledWith(expect.stringMatching(/\.jpg$/), 'image/jpeg', anchor);
   });
 
+  it('reports a share failure once', async () => {
+    const { sharing, crashReporter } = await openDetail();
+    const error = new Error('Injected share failure');
+    jest.spyOn(sharing, 'shareFile').mockRejectedValue(error);
+    const reportError = jest.spyOn(crashReporter, 'reportError');
+    await pressButton('Share');
+
+    await pressButton('Share image');
+
+    expect(reportError.mock.calls).toEqual([[error]]);
+  });
+
   it('displays a message when the share sheet fails', async () => {
     const { sharing } = await openDetail();
     jest.spyOn(sharing, 'shareFile').mockRejectedValue(new Error('Injected share failure'));

@@ -7,10 +7,9 @@ import { LengthUnitControl } from '../../components/LengthUnitControl';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/MenuSheet';
-import { useShowToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/ToastProvider';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { toCoverageInput } from '../../models/coverageInput';
-import { getErrorCode } from '../../models/errors';
 import { APPEARANCES, type Settings } from '../../models/settings';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings, updateSettings } from '../../store/settingsSlice';
@@ -24,17 +23,14 @@ const APPEARANCE_ICONS = {
 
 export function DefaultsSection() {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatWriteError } = useFormatters();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const { showError } = useToast();
   const { defaultUnit, defaultCurrency, appearance, coverageRate } = useAppSelector(selectSettings);
   const [openSheet, setOpenSheet] = useState<'appearance' | 'coverage' | null>(null);
 
   function saveSettings(changes: Partial<Settings>, failureMessage: string) {
-    dispatch(updateSettings(changes)).catch((error: unknown) => {
-      const isStorageFull = getErrorCode(error) === 'storageFull';
-      showToast({ tone: 'error', message: isStorageFull ? t('errors.storageFull') : failureMessage });
-    });
+    dispatch(updateSettings(changes)).catch(error => showError(formatWriteError(error, failureMessage)));
   }
 
   return (

@@ -5,7 +5,7 @@ import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { useShowToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/ToastProvider';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { getOfflineExpiryTimestamp, type PlanId } from '../../models/subscription';
@@ -21,22 +21,18 @@ export function SubscriptionSection() {
   const { formatDate } = useFormatters();
   const { billing } = useServices();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const { showError, showSuccess } = useToast();
   const { isRunning: isRestoring, runAction } = useAsyncAction();
   const { entitlement, checkStatus } = useAppSelector(selectEntitlementState);
 
   async function restoreSubscription() {
     const outcome = await dispatch(restorePurchases());
-    showToast({
-      tone: outcome === 'restored' ? 'success' : 'error',
-      message: t(`paywall.outcomes.${outcome}`),
-    });
+    const showOutcome = outcome === 'restored' ? showSuccess : showError;
+    showOutcome(t(`paywall.outcomes.${outcome}`));
   }
 
   function openSubscriptionManagement(planId: PlanId) {
-    billing
-      .openSubscriptionManagement(planId)
-      .catch(() => showToast({ tone: 'error', message: t('settings.manageFailed') }));
+    billing.openSubscriptionManagement(planId).catch(() => showError(t('settings.manageFailed')));
   }
 
   // Settings stays mounted below an open draft after the subscription has ended.

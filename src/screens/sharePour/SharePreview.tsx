@@ -30,7 +30,7 @@ function usePhotoReadiness(hasPhoto: boolean) {
 
 export function SharePreview({ pour }: { pour: PourDetail }) {
   const { t } = useTranslation();
-  const { sharing, crashReporter } = useServices();
+  const { sharing } = useServices();
   const { isRunning, error, runAction } = useAsyncAction();
   const { isReady, handlePhotoSettled } = usePhotoReadiness(pour.photos.length > 0);
   const canIncludeRecipe = pour.recipe.lines.length > 0;
@@ -45,13 +45,8 @@ export function SharePreview({ pour }: { pour: PourDetail }) {
     buttonRef.current?.measureInWindow((x, y, width, height) => {
       anchor = { x, y, width, height };
     });
-    try {
-      const imagePath = await sharing.captureView(cardRef.current);
-      await sharing.shareFile(imagePath, 'image/jpeg', anchor);
-    } catch (shareError) {
-      crashReporter.reportError(shareError);
-      throw shareError;
-    }
+    const imagePath = await sharing.captureView(cardRef.current);
+    await sharing.shareFile(imagePath, 'image/jpeg', anchor);
   }
 
   const errorKey = getErrorCode(error) === 'storageFull' ? 'share.storageFull' : 'share.failed';

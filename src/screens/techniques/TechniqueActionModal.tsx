@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { NameSheet, type NameSubmission } from '../../components/NameSheet';
-import { useShowToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/ToastProvider';
 import { TEXT_RULES } from '../../models/fields';
 import type { TechniqueSummary } from '../../models/technique';
 import {
@@ -24,7 +24,7 @@ type TechniqueActionModalProps = {
 
 export function TechniqueActionModal({ action, techniques, onChange }: TechniqueActionModalProps) {
   const { t } = useTranslation();
-  const showToast = useShowToast();
+  const { showSuccess } = useToast();
   const [createTechnique] = useCreateTechniqueMutation();
   const [renameTechnique] = useRenameTechniqueMutation();
   const [deleteTechnique] = useDeleteTechniqueMutation();
@@ -35,7 +35,7 @@ export function TechniqueActionModal({ action, techniques, onChange }: Technique
     const { status } = await createTechnique(name).unwrap();
     if (status === 'duplicate') return duplicateRejection;
     const message = t('techniques.added', { name });
-    return { status: 'accepted', nextAction: () => showToast({ tone: 'success', message }) };
+    return { status: 'accepted', nextAction: () => showSuccess(message) };
   }
 
   async function submitChangedName(id: string, name: string): Promise<NameSubmission> {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useShowToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/ToastProvider';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { getGoToTechniques, MAX_GO_TO_COUNT, type TechniqueSummary } from '../../models/technique';
 import { useServices } from '../../services/platformContext';
@@ -11,18 +11,18 @@ export function useGoToTechniques(techniques: TechniqueSummary[]) {
   const { t } = useTranslation();
   const { formatWriteError } = useFormatters();
   const { haptics } = useServices();
-  const showToast = useShowToast();
+  const { showError } = useToast();
   const [setGoToTechniques] = useSetGoToTechniquesMutation();
   const goToTechniques = getGoToTechniques(techniques);
   const goToIds = goToTechniques.map(technique => technique.id);
 
   async function saveGoToIds(techniqueIds: string[]) {
     if (techniqueIds.length > MAX_GO_TO_COUNT) {
-      return showToast({ tone: 'error', message: t('techniques.goToLimit', { maxCount: MAX_GO_TO_COUNT }) });
+      return showError(t('techniques.goToLimit', { maxCount: MAX_GO_TO_COUNT }));
     }
     haptics.playSelection();
     const { error } = await setGoToTechniques(techniqueIds);
-    if (error) showToast({ tone: 'error', message: formatWriteError(error) });
+    if (error) showError(formatWriteError(error));
   }
 
   function toggleGoTo(techniqueId: string) {

@@ -3,7 +3,7 @@ import { Keyboard, Platform } from 'react-native';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Screen } from '../../components/Screen';
 import { ToastHost } from '../../components/ToastHost';
-import { useShowToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/ToastProvider';
 import { useAndroidBack } from '../../components/useAndroidBack';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { WriteErrorNotice } from '../../components/WriteErrorNotice';
@@ -33,7 +33,7 @@ export function PourWizardScreen() {
 function PourWizard({ session }: { session: DraftSession }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const { showSuccess } = useToast();
   const { locale, haptics } = useServices();
   const hasAccess = useAppSelector(selectHasAccess);
   const photoImport = usePhotoImport();
@@ -64,7 +64,7 @@ function PourWizard({ session }: { session: DraftSession }) {
     await dispatch(saveDraft());
     haptics.playSuccess();
     // Without access, the paywall replaces every route as soon as the draft closes.
-    if (!hasAccess) showToast({ message: t('wizard.saved'), tone: 'success' });
+    if (!hasAccess) showSuccess(t('wizard.saved'));
     exit.exitWizard('saved');
   }
 

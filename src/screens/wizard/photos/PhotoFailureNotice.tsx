@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { useShowToast } from '../../../components/ToastProvider';
+import { useToast } from '../../../components/ToastProvider';
 import { useServices } from '../../../services/platformContext';
 import type { PhotoFailure } from '../../../store/draftPhotoThunks';
 
@@ -34,12 +34,10 @@ export function PhotoFailureNotice({ failure }: { failure: PhotoFailure }) {
 function SettingsButton() {
   const { t } = useTranslation();
   const { linking } = useServices();
-  const showToast = useShowToast();
+  const { showError } = useToast();
 
   function openSettings() {
-    linking
-      .openAppSettings()
-      .catch(() => showToast({ message: t('wizard.photos.settingsFailed'), tone: 'error' }));
+    linking.openAppSettings().catch(() => showError(t('wizard.photos.settingsFailed')));
   }
 
   return (

@@ -7,6 +7,7 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { FormField } from '../../../components/FormField';
 import { IconButton } from '../../../components/IconButton';
 import { QuantityField } from '../../../components/QuantityField';
+import { useFormatters } from '../../../i18n/I18nProvider';
 import { stepAmount } from '../../../models/lineInput';
 import { MAX_AMOUNT, type AmountUnit } from '../../../models/recipe';
 import { useServices } from '../../../services/platformContext';
@@ -23,10 +24,11 @@ type AmountFieldProps = { text: string; unit: AmountUnit; onChangeText: (text: s
 
 export function AmountField({ text, unit, onChangeText }: AmountFieldProps) {
   const { t } = useTranslation();
+  const { formatQuantityError } = useFormatters();
   const { decimalSeparator } = useServices().locale;
   // After typing 2, the chips offer 2¼ to 2¾.
   const [wholeNumberText, setWholeNumberText] = useState('');
-  const amount = parseQuantity(text, decimalSeparator, MAX_AMOUNT);
+  const amountResult = parseQuantity(text, decimalSeparator, MAX_AMOUNT);
 
   function handleChangeText(typedText: string) {
     setWholeNumberText(/^[1-9]\d?$/.test(typedText) ? typedText : '');
@@ -34,7 +36,7 @@ export function AmountField({ text, unit, onChangeText }: AmountFieldProps) {
   }
 
   function renderStepper(direction: -1 | 1) {
-    const steppedAmount = stepAmount(amount.isValid ? amount.value : 0, unit, direction);
+    const steppedAmount = stepAmount(amountResult.isValid ? amountResult.value : 0, unit, direction);
     return (
       <IconButton
         icon={direction === 1 ? 'plus' : 'minus'}
@@ -47,12 +49,7 @@ export function AmountField({ text, unit, onChangeText }: AmountFieldProps) {
   }
 
   return (
-    <FormField
-      label={t('recipe.line.amount')}
-      errorMessage={
-        amount.isValid ? undefined : t(`validation.number.${amount.errorCode}`, { maxValue: MAX_AMOUNT })
-      }
-    >
+    <FormField label={t('recipe.line.amount')} errorMessage={formatQuantityError(amountResult, MAX_AMOUNT)}>
       <View style={styles.row}>
         {renderStepper(-1)}
         <QuantityField

@@ -15,13 +15,10 @@ type LineDetailFieldsProps = { input: LineInput; onChange: (changes: Partial<Lin
 
 export function LineDetailFields({ input, onChange }: LineDetailFieldsProps) {
   const { t } = useTranslation();
-  const { formatTextError } = useFormatters();
+  const { formatQuantityError, formatTextError } = useFormatters();
   const { decimalSeparator } = useServices().locale;
-  const ratio = parseOptionalQuantity(input.ratioParts, decimalSeparator, MAX_AMOUNT);
-  const ratioError =
-    hasRatioField(input) && !ratio.isValid
-      ? t(`validation.number.${ratio.errorCode}`, { maxValue: MAX_AMOUNT })
-      : undefined;
+  const ratioResult = parseOptionalQuantity(input.ratioParts, decimalSeparator, MAX_AMOUNT);
+  const ratioError = hasRatioField(input) ? formatQuantityError(ratioResult, MAX_AMOUNT) : undefined;
 
   return (
     <FormField errorMessage={ratioError}>

@@ -8,7 +8,7 @@ import { CardSegment } from '../../../components/CardSegment';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { PaintSwatch } from '../../../components/PaintSwatch';
-import { useShowToast } from '../../../components/ToastProvider';
+import { useToast } from '../../../components/ToastProvider';
 import { getPaintKey, type Paint } from '../../../models/paint';
 import { filterPaints } from '../../../models/paintSelection';
 import type { Recipe } from '../../../models/recipe';
@@ -28,10 +28,10 @@ type PaintPickerListProps = {
 
 const PaintRow = memo(function PaintRow({ paint, isAdded, onAdd }: PaintRowProps) {
   const { t } = useTranslation();
-  const showToast = useShowToast();
+  const { showError } = useToast();
 
   function handlePress() {
-    if (isAdded) showToast({ tone: 'error', message: t('recipe.picker.duplicate') });
+    if (isAdded) showError(t('recipe.picker.duplicate'));
     else onAdd(paint);
   }
 

@@ -5,7 +5,7 @@ import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ColorStrip } from '../../../components/ColorStrip';
 import { TitleRow } from '../../../components/TitleRow';
-import { useShowToast } from '../../../components/ToastProvider';
+import { useToast } from '../../../components/ToastProvider';
 import { getLinkableLines } from '../../../models/mixEditing';
 import { MIN_MIX_LINE_COUNT, NON_PAINT_KINDS, type NonPaintKind, type Recipe } from '../../../models/recipe';
 import { canAppendLines, createNonPaintLine } from '../../../models/recipeEditing';
@@ -21,7 +21,7 @@ export function RecipeHeader({ recipe, onOpenSheet }: { recipe: Recipe; onOpenSh
   const { width, fontScale } = useWindowDimensions();
   const { idGenerator } = useServices();
   const { showLineLimit } = useRecipeEditor();
-  const showToast = useShowToast();
+  const { showError } = useToast();
 
   function openNewLine(kind: NonPaintKind) {
     if (!canAppendLines(recipe, 1)) return showLineLimit();
@@ -30,7 +30,7 @@ export function RecipeHeader({ recipe, onOpenSheet }: { recipe: Recipe; onOpenSh
 
   function openNewMix() {
     if (getLinkableLines(recipe).length >= MIN_MIX_LINE_COUNT) onOpenSheet({ type: 'mixEditor' });
-    else showToast({ tone: 'error', message: t('recipe.mix.tooFewAvailableLines') });
+    else showError(t('recipe.mix.tooFewAvailableLines'));
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShowToast } from '../../../components/ToastProvider';
+import { useToast } from '../../../components/ToastProvider';
 import { MAX_LINE_COUNT, type Recipe } from '../../../models/recipe';
 import { moveLineOrMix } from '../../../models/recipeOrder';
 import { useServices } from '../../../services/platformContext';
@@ -13,11 +13,11 @@ export function useRecipeEditor() {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const { showError } = useToast();
 
   return useMemo(() => {
     function showLineLimit() {
-      showToast({ tone: 'error', message: t('recipe.lineLimit', { maxCount: MAX_LINE_COUNT }) });
+      showError(t('recipe.lineLimit', { maxCount: MAX_LINE_COUNT }));
     }
 
     /** `applyEdit` returns null if its result would exceed MAX_LINE_COUNT. */
@@ -37,5 +37,5 @@ export function useRecipeEditor() {
     }
 
     return { editRecipe, moveRow, showLineLimit };
-  }, [dispatch, haptics, showToast, t]);
+  }, [dispatch, haptics, showError, t]);
 }

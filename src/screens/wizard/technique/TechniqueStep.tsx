@@ -7,7 +7,7 @@ import { NameSheet, type NameSubmission } from '../../../components/NameSheet';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { TitleRow } from '../../../components/TitleRow';
-import { useShowToast } from '../../../components/ToastProvider';
+import { useToast } from '../../../components/ToastProvider';
 import { TEXT_RULES } from '../../../models/fields';
 import { updateDraft } from '../../../store/draftSlice';
 import { useAppDispatch } from '../../../store/hooks';
@@ -18,7 +18,7 @@ import { TechniqueOptions } from './TechniqueOptions';
 export function TechniqueStep({ techniqueId }: { techniqueId: string | null }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const { showSuccess } = useToast();
   const { data: techniques, isError, refetch } = useListTechniquesQuery();
   const [createTechnique] = useCreateTechniqueMutation();
   const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
@@ -32,7 +32,7 @@ export function TechniqueStep({ techniqueId }: { techniqueId: string | null }) {
     selectTechnique(technique.id);
     // The new row is below the curated list, outside the viewport.
     const message = t('wizard.technique.selected', { name: technique.name });
-    return { status: 'accepted', nextAction: () => showToast({ message, tone: 'success' }) };
+    return { status: 'accepted', nextAction: () => showSuccess(message) };
   }
 
   function renderOptions() {
