@@ -40,7 +40,7 @@ export function useLogbookNavigation() {
         if (isSplitView) openTab('Paints');
         else navigation.navigate('PaintDetail', { paintId });
       },
-      openFilteredGallery(filters: Partial<PourFilters>) {
+      openGallery(filters: Partial<PourFilters> = {}) {
         dispatch(resetSearchAndFilters(filters));
         openTab('Gallery');
       },

@@ -7,9 +7,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
-import { IconCircle } from '../IconCircle';
 import { ProgressBar } from '../ProgressBar';
-import { useAnnouncement } from '../useAnnouncement';
 import type { BackupTask } from './useBackupTask';
 
 const OPERATION_ICONS = {
@@ -23,13 +21,14 @@ type TaskProgressViewProps = { operation: keyof typeof OPERATION_ICONS; step: Ta
 export function TaskProgressView({ operation, step, task }: TaskProgressViewProps) {
   const { t } = useTranslation();
   const title = t(`backup.progress.titles.${operation}`);
-  useAnnouncement(title);
   return (
     <>
       <EmptyState
+        isAnnounced
+        icon={OPERATION_ICONS[operation]}
+        tone="info"
         title={title}
         message={t('backup.progress.hint')}
-        illustration={<IconCircle icon={OPERATION_ICONS[operation]} tone="info" size={72} />}
       >
         <Card isPadded style={styles.card}>
           <View style={styles.labels}>

@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CoverStrip } from '../../components/backup/CoverStrip';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { DEFAULT_GALLERY_QUERY } from '../../models/galleryQuery';
 import { useGetBackupStatusQuery } from '../../store/backupApi';
 import { useListPoursInfiniteQuery } from '../../store/pourApi';
 import { spacing } from '../../theme/layout';
-import { useBackupSummaryLines } from './useBackupSummary';
+import { useBackupSummary } from '../shared/useBackupSummary';
 
 export function BackupStatusCard() {
   const { t } = useTranslation();
@@ -29,20 +28,17 @@ export function BackupStatusCard() {
 function LastBackup() {
   const { t } = useTranslation();
   const { isError, refetch } = useGetBackupStatusQuery();
-  const summaryLines = useBackupSummaryLines();
+  const summary = useBackupSummary();
 
-  if (isError) {
-    const retryButton = <Button variant="text" size="small" label={t('common.retry')} onPress={refetch} />;
-    return <Notice tone="error" message={t('backup.statusFailed')} action={retryButton} />;
-  }
-  if (!summaryLines) {
+  if (isError) return <RetryNotice message={t('backup.statusFailed')} onRetry={refetch} />;
+  if (!summary) {
     return (
       <Skeleton>
         <SkeletonBlock width="60%" height={24} />
       </Skeleton>
     );
   }
-  const [title, changes] = summaryLines;
+  const { title, changes } = summary;
   return (
     <View>
       <AppText role="heading" variant="heading">

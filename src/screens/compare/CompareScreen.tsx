@@ -2,16 +2,16 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
-import { MissingPourState } from '../../components/MissingPourState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { ListSkeleton, SkeletonBlock } from '../../components/Skeleton';
 import { compareAttempts } from '../../models/comparison/compareAttempts';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
+import { combineQueries } from '../../store/combineQueries';
 import { useGetPourQuery, useListAttemptPoursQuery, useListAttemptsQuery } from '../../store/pourApi';
 import { COVER_ASPECT_RATIO, radii, spacing } from '../../theme/layout';
+import { MissingPourState } from '../shared/MissingPourState';
 import { AttemptCard } from './AttemptCard';
 import { ChangesSection } from './ChangesSection';
 import { SimilaritiesSection } from './SimilaritiesSection';
@@ -32,26 +32,22 @@ function useAttempts(earlierPourId: string, laterPourId: string) {
   const attemptGroupId = laterQuery.data?.attemptGroupId ?? skipToken;
   const poursQuery = useListAttemptPoursQuery(attemptGroupId);
   const summariesQuery = useListAttemptsQuery(attemptGroupId);
-  const failedQueries = [earlierQuery, laterQuery, poursQuery, summariesQuery].filter(query => query.isError);
   return {
     earlier: earlierQuery.data,
     later: laterQuery.data,
     attempts: poursQuery.data,
     summaries: summariesQuery.data ?? [],
-    isError: failedQueries.length > 0,
-    refetch: () => failedQueries.forEach(query => query.refetch()),
+    ...combineQueries(earlierQuery, laterQuery, poursQuery, summariesQuery),
   };
 }
 
 function CompareContent({ navigation, route }: RootScreenProps<'Compare'>) {
   const { t } = useTranslation();
-  const { openFilteredGallery } = useLogbookNavigation();
   const { earlierPourId, laterPourId } = route.params;
   const { earlier, later, attempts, summaries, isError, refetch } = useAttempts(earlierPourId, laterPourId);
 
   if (isError) return <ErrorState title={t('compare.loadError')} onRetry={refetch} />;
-  if (earlier === null || later === null)
-    return <MissingPourState onOpenGallery={() => openFilteredGallery({})} />;
+  if (earlier === null || later === null) return <MissingPourState />;
   if (!earlier || !later || !attempts) return <CompareSkeleton />;
 
   function selectAttempts(pourIds: string[]) {

@@ -2,12 +2,17 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { SCROLL_ANCHORING } from '../../components/CardList';
 import { ErrorState } from '../../components/ErrorState';
+import { NoMatchesState } from '../../components/NoMatchesState';
 import { PourCard } from '../../components/PourCard';
+import { RetryNotice } from '../../components/RetryNotice';
 import { hasSearchOrFilters } from '../../models/activeFilters';
 import type { GalleryQuery } from '../../models/galleryQuery';
 import type { PourSummary } from '../../models/pour';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
+import { resetSearchAndFilters } from '../../store/gallerySlice';
 import { useAppDispatch } from '../../store/hooks';
 import { logbookApi } from '../../store/logbookApi';
 import { useListPoursInfiniteQuery } from '../../store/pourApi';
@@ -16,11 +21,6 @@ import { EmptyGallery } from './EmptyGallery';
 import { COLUMN_COUNT, gridStyles } from './gridLayout';
 import { GridSkeleton } from './GridSkeleton';
 import { LOG_POUR_BUTTON_INSET } from './LogPourButton';
-import { NoMatches } from './NoMatches';
-import { RetryNotice } from './RetryNotice';
-
-// By default FlashList anchors the first visible card, which hides a pour inserted above it.
-const SCROLL_ANCHORING = { disabled: true };
 
 type PourGridProps = { query: GalleryQuery; selectedPourId: string | null };
 
@@ -64,7 +64,17 @@ export function PourGrid({ query, selectedPourId }: PourGridProps) {
   if (isError && !isFetchNextPageError) {
     return <ErrorState title={t('gallery.loadError')} onRetry={refetchQueries} />;
   }
-  if (pours?.length === 0 && hasSearchOrFilters(query)) return <NoMatches />;
+  if (pours?.length === 0 && hasSearchOrFilters(query)) {
+    return (
+      <NoMatchesState title={t('gallery.noMatches.title')} message={t('gallery.noMatches.message')}>
+        <Button
+          variant="tonal"
+          label={t('gallery.noMatches.clear')}
+          onPress={() => dispatch(resetSearchAndFilters({}))}
+        />
+      </NoMatchesState>
+    );
+  }
   if (pours?.length === 0 && !isFetching) return <EmptyGallery />;
   if (!pours?.length) return <GridSkeleton rowCount={4} style={gridStyles.margins} />;
   return (

@@ -5,10 +5,10 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { TitleRow } from '../../components/TitleRow';
+import { useOpenPurchaseUrl } from '../../components/useOpenPurchaseUrl';
 import type { PaintDetail } from '../../database/paintRepository';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { spacing } from '../../theme/layout';
-import { useOpenPurchaseUrl } from './useOpenPurchaseUrl';
 
 type PaintOverviewProps = { paint: PaintDetail; onAddLink: () => void; onDelete: () => void };
 

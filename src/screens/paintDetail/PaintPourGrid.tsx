@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { SCROLL_ANCHORING } from '../../components/CardList';
 import { PourCover } from '../../components/PourCover';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import type { PaintSummary } from '../../models/paint';
@@ -47,10 +47,12 @@ export function PaintPourGrid({ paint, header }: { paint: PaintSummary; header: 
 
   function renderFooter() {
     if (isError) {
-      const retryButton = (
-        <Button variant="text" label={t('common.retry')} onPress={hasNextPage ? fetchNextPage : refetch} />
+      return (
+        <RetryNotice
+          message={t('paints.detail.poursFailed')}
+          onRetry={hasNextPage ? fetchNextPage : refetch}
+        />
       );
-      return <Notice tone="error" message={t('paints.detail.poursFailed')} action={retryButton} />;
     }
     if (!data || hasNextPage) {
       return (
@@ -77,7 +79,7 @@ export function PaintPourGrid({ paint, header }: { paint: PaintSummary; header: 
         renderItem={({ item }) => <PourTile pour={item} onOpen={openPour} />}
         onEndReached={() => hasNextPage && fetchNextPage()}
         onEndReachedThreshold={1}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
         ListFooterComponent={<View style={styles.footer}>{paint.usageCount > 0 && renderFooter()}</View>}
         contentContainerStyle={{

@@ -1,29 +1,28 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/ErrorState';
-import { MissingPourState } from '../../components/MissingPourState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { getRepeatTitle } from '../../models/repeatTitle';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
+import { combineQueries } from '../../store/combineQueries';
 import { useGetPourQuery, useListAttemptsQuery } from '../../store/pourApi';
 import { radii } from '../../theme/layout';
+import { MissingPourState } from '../shared/MissingPourState';
 import { RepeatForm } from './RepeatForm';
 
 export function PourAgainScreen({ navigation, route }: RootScreenProps<'PourAgain'>) {
   const { t } = useTranslation();
-  const { openFilteredGallery } = useLogbookNavigation();
   const pourQuery = useGetPourQuery(route.params.pourId);
   const pour = pourQuery.data;
   const attemptsQuery = useListAttemptsQuery(pour?.attemptGroupId ?? skipToken);
+  const { isError, refetch } = combineQueries(pourQuery, attemptsQuery);
 
   function renderContent() {
-    const failedQuery = [pourQuery, attemptsQuery].find(query => query.isError);
-    if (failedQuery) return <ErrorState title={t('repeat.loadError')} onRetry={failedQuery.refetch} />;
-    if (pour === null) return <MissingPourState onOpenGallery={() => openFilteredGallery({})} />;
+    if (isError) return <ErrorState title={t('repeat.loadError')} onRetry={refetch} />;
+    if (pour === null) return <MissingPourState />;
     if (!pour || !attemptsQuery.data) return <RepeatSkeleton />;
     return <RepeatForm pour={pour} repeatTitle={getRepeatTitle(pour, attemptsQuery.data)} />;
   }

@@ -4,7 +4,7 @@ import { AttemptRow } from '../../components/AttemptRow';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
-import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Section } from '../../components/Section';
 import type { Pour, PourSummary } from '../../models/pour';
 import { useAppNavigation } from '../../navigation/routes';
@@ -45,10 +45,7 @@ export function AttemptsSection({ pour }: { pour: Pour }) {
     );
   }
 
-  if (isError) {
-    const retryButton = <Button variant="text" size="small" label={t('common.retry')} onPress={refetch} />;
-    return <Notice tone="error" message={t('detail.attemptsLoadError')} action={retryButton} />;
-  }
+  if (isError) return <RetryNotice message={t('detail.attemptsLoadError')} onRetry={refetch} />;
   if (attempts.length < 2) return null;
   return (
     <Section title={t('detail.attempts')}>

@@ -10,7 +10,7 @@ import { EmptySectionRow } from './EmptySectionRow';
 
 export function NotesSection({ pour }: { pour: Pour }) {
   const { t } = useTranslation();
-  const { openEditWizard, openFilteredGallery } = useLogbookNavigation();
+  const { openEditWizard, openGallery } = useLogbookNavigation();
   const editNotes = () => openEditWizard(pour, 'notes');
   return (
     <Section
@@ -30,7 +30,7 @@ export function NotesSection({ pour }: { pour: Pour }) {
       {pour.tags.length > 0 && (
         <ChipGroup>
           {pour.tags.map(tag => (
-            <Chip key={tag.id} label={tag.name} onPress={() => openFilteredGallery({ tagIds: [tag.id] })} />
+            <Chip key={tag.id} label={tag.name} onPress={() => openGallery({ tagIds: [tag.id] })} />
           ))}
         </ChipGroup>
       )}

@@ -17,7 +17,7 @@ const STAR_SIZE = 30;
 export function OverviewSection({ pour }: { pour: PourDetail }) {
   const { t } = useTranslation();
   const { formatDate, formatDepth, formatSize, formatWriteError } = useFormatters();
-  const { openEditWizard, openFilteredGallery } = useLogbookNavigation();
+  const { openEditWizard, openGallery } = useLogbookNavigation();
   const { showError } = useToast();
   const [ratePour] = useRatePourMutation();
   const { type, shape } = pour.surface;
@@ -48,7 +48,7 @@ export function OverviewSection({ pour }: { pour: PourDetail }) {
         <PropertyTile
           label={t('detail.technique')}
           value={pour.techniqueName}
-          onPress={() => openFilteredGallery({ techniqueIds: [pour.techniqueId] })}
+          onPress={() => openGallery({ techniqueIds: [pour.techniqueId] })}
         />
         <PropertyTile
           label={t('detail.surface')}

@@ -4,13 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
-import { MissingPourState } from '../../components/MissingPourState';
 import { useAppNavigation } from '../../navigation/routes';
-import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
-import { useAppDispatch } from '../../store/hooks';
 import { useGetPourQuery } from '../../store/pourApi';
-import { setSelectedPourId } from '../../store/selectionSlice';
 import { spacing } from '../../theme/layout';
+import { MissingPourState } from '../shared/MissingPourState';
 import { DetailContent } from './DetailContent';
 import { DetailSkeleton } from './DetailSkeleton';
 import type { PourAction } from './PourActionModal';
@@ -30,21 +27,14 @@ export function PourDetailView({ pourId, isPane, action, onAction }: PourDetailV
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const { openFilteredGallery } = useLogbookNavigation();
-  const dispatch = useAppDispatch();
   const { layout, handleLayout } = useDetailLayout();
   const { data: storedPour, isError, refetch } = useGetPourQuery(pourId);
   // Keeps a deleted pour visible while its dialog closes.
   const pour = storedPour === null ? action?.pour : storedPour;
 
-  function openGallery() {
-    dispatch(setSelectedPourId(null));
-    openFilteredGallery({});
-  }
-
   function renderFallback(): ReactNode {
     if (isError) return <ErrorState title={t('detail.loadError')} onRetry={refetch} />;
-    if (storedPour === null) return <MissingPourState onOpenGallery={openGallery} />;
+    if (storedPour === null) return <MissingPourState />;
     return <DetailSkeleton photoHeight={layout.photoHeight} />;
   }
 

@@ -4,8 +4,6 @@ import { useBackupFormatters } from '../../components/backup/useBackupFormatters
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { IconCircle } from '../../components/IconCircle';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import type { BackupProblem } from '../../models/backup/backupError';
 
 /** The problems that the device causes. Retrying cannot fix the others, which are in the file. */
@@ -17,13 +15,14 @@ export function RestoreProblem({ problem, onRetry, onSelectFile }: RestoreProble
   const { t } = useTranslation();
   const { getProblemValues } = useBackupFormatters();
   const title = t(`backup.problems.${problem.code}.title`);
-  useAnnouncement(title);
   return (
     <>
       <EmptyState
+        isAnnounced
+        icon="alert-circle-outline"
+        tone="error"
         title={title}
         message={t(`backup.problems.${problem.code}.message`, getProblemValues(problem))}
-        illustration={<IconCircle icon="alert-circle-outline" tone="error" size={72} />}
       >
         <Badge tone="success" icon="shield-check-outline" label={t('backup.unchanged')} />
       </EmptyState>

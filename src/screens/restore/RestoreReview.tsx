@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
 import { StatusHeading } from '../../components/backup/StatusHeading';
 import { Button } from '../../components/Button';
-import { CardSegment } from '../../components/CardSegment';
+import { CardList } from '../../components/CardList';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Section } from '../../components/Section';
@@ -39,19 +38,17 @@ export function RestoreReview({ preview, replacedPourIds, onChange, onRestore }:
   return (
     <>
       <View style={styles.list}>
-        <FlashList
-          data={conflicts}
-          keyExtractor={conflict => conflict.localPour.id}
-          renderItem={({ item: conflict, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === conflicts.length - 1}>
-              <ConflictRow
-                conflict={conflict}
-                isReplaced={replacedPourIds.has(conflict.localPour.id)}
-                onChange={isReplaced => setIsReplaced(conflict.localPour.id, isReplaced)}
-              />
-            </CardSegment>
+        <CardList
+          items={conflicts}
+          getKey={conflict => conflict.localPour.id}
+          renderRow={conflict => (
+            <ConflictRow
+              conflict={conflict}
+              isReplaced={replacedPourIds.has(conflict.localPour.id)}
+              onChange={isReplaced => setIsReplaced(conflict.localPour.id, isReplaced)}
+            />
           )}
-          ListHeaderComponent={
+          header={
             <View style={styles.header}>
               <PreviewSummary preview={preview} />
               {conflicts.length > 0 && (
@@ -67,8 +64,6 @@ export function RestoreReview({ preview, replacedPourIds, onChange, onRestore }:
               )}
             </View>
           }
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.content}
         />
       </View>
       <ActionBar>
@@ -119,6 +114,5 @@ function ConflictHeader({
 
 const styles = StyleSheet.create({
   list: { ...centeredColumn, flex: 1 },
-  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.large },
   header: { gap: spacing.screen, paddingTop: spacing.small, paddingBottom: spacing.medium },
 });

@@ -12,7 +12,7 @@ import { RestoreCountList } from './RestoreCountList';
 
 export function RestoreSuccess({ result, addedPours }: { result: RestoreResult; addedPours: Pour[] }) {
   const { t } = useTranslation();
-  const { openFilteredGallery } = useLogbookNavigation();
+  const { openGallery } = useLogbookNavigation();
   return (
     <>
       <ScrollContent>
@@ -29,7 +29,7 @@ export function RestoreSuccess({ result, addedPours }: { result: RestoreResult; 
         <RestoreCountList counts={result.counts} />
       </ScrollContent>
       <ActionBar>
-        <Button isExpanded label={t('backup.restore.openGallery')} onPress={() => openFilteredGallery({})} />
+        <Button isExpanded label={t('backup.restore.openGallery')} onPress={() => openGallery()} />
       </ActionBar>
     </>
   );

@@ -8,7 +8,7 @@ import { getGoToTechniques } from '../../models/technique';
 import { useAppNavigation } from '../../navigation/routes';
 import { useListTagsQuery } from '../../store/tagApi';
 import { useListTechniquesQuery } from '../../store/techniqueApi';
-import { useBackupSummary } from '../backup/useBackupSummary';
+import { useBackupSummary } from '../shared/useBackupSummary';
 
 export function LogbookSection() {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function LogbookSection() {
         <ListRow
           hasChevron
           title={t('settings.backup')}
-          subtitle={backupSummary}
+          subtitle={backupSummary && [backupSummary.title, backupSummary.changes].filter(Boolean).join(' · ')}
           leading={<Icon name="archive-arrow-up-outline" />}
           onPress={() => navigation.navigate('Backup')}
         />

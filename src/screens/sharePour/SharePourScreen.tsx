@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/ErrorState';
-import { MissingPourState } from '../../components/MissingPourState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { useGetPourQuery } from '../../store/pourApi';
 import { COVER_ASPECT_RATIO } from '../../theme/layout';
+import { MissingPourState } from '../shared/MissingPourState';
 import { SharePreview } from './SharePreview';
 
 export function SharePourScreen({ navigation, route }: RootScreenProps<'SharePour'>) {
@@ -23,11 +22,10 @@ export function SharePourScreen({ navigation, route }: RootScreenProps<'SharePou
 
 function ShareContent({ pourId }: { pourId: string }) {
   const { t } = useTranslation();
-  const { openFilteredGallery } = useLogbookNavigation();
   const { data: pour, isError, refetch } = useGetPourQuery(pourId);
 
   if (isError) return <ErrorState title={t('detail.loadError')} onRetry={refetch} />;
-  if (pour === null) return <MissingPourState onOpenGallery={() => openFilteredGallery({})} />;
+  if (pour === null) return <MissingPourState />;
   if (pour) return <SharePreview pour={pour} />;
   return (
     <ScrollContent>

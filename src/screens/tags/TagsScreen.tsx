@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { CardListSkeleton } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { ListSkeleton } from '../../components/Skeleton';
 import type { TagSummary } from '../../models/tag';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useListTagsQuery } from '../../store/tagApi';
@@ -25,7 +25,7 @@ export function TagsScreen({ navigation }: RootScreenProps<'Tags'>) {
 
   function renderContent() {
     if (isError) return <ErrorState title={t('tags.loadFailed')} onRetry={refetch} />;
-    if (!tags) return <ListSkeleton style={styles.skeleton} />;
+    if (!tags) return <CardListSkeleton />;
     if (tags.length === 0) {
       return <EmptyState icon="tag-outline" title={t('tags.emptyTitle')} message={t('tags.emptyMessage')} />;
     }
@@ -43,5 +43,4 @@ export function TagsScreen({ navigation }: RootScreenProps<'Tags'>) {
 
 const styles = StyleSheet.create({
   content: { ...centeredColumn, flex: 1, paddingTop: spacing.small },
-  skeleton: { marginHorizontal: spacing.screen },
 });

@@ -9,9 +9,9 @@ import { Section } from '../../components/Section';
 import { useRowDragProps } from '../../components/useRowDragProps';
 import { MAX_GO_TO_COUNT, type TechniqueSummary } from '../../models/technique';
 import { centeredColumn, spacing } from '../../theme/layout';
+import { useGoToTechniques } from '../shared/useGoToTechniques';
 import { GoToRow } from './GoToRow';
 import { TechniqueRow } from './TechniqueRow';
-import { useGoToTechniques } from './useGoToTechniques';
 
 type TechniqueListProps = {
   techniques: TechniqueSummary[];

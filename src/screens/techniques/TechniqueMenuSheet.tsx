@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import type { TechniqueSummary } from '../../models/technique';
-import { useGoToTechniques } from './useGoToTechniques';
+import { useGoToTechniques } from '../shared/useGoToTechniques';
 
 type TechniqueMenuSheetProps = {
   technique: TechniqueSummary;

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { RetryNotice } from '../../../components/RetryNotice';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import type { PourFilters } from '../../../models/galleryQuery';
+import { combineQueries } from '../../../store/combineQueries';
 import { useListTagsQuery } from '../../../store/tagApi';
 import { useListTechniquesQuery } from '../../../store/techniqueApi';
 import { radii } from '../../../theme/layout';
-import { RetryNotice } from '../RetryNotice';
 import { OptionChips } from './OptionChips';
 
 type TechniqueAndTagFieldsProps = { filters: PourFilters; onChange: (changes: Partial<PourFilters>) => void };
@@ -13,15 +14,9 @@ export function TechniqueAndTagFields({ filters, onChange }: TechniqueAndTagFiel
   const { t } = useTranslation();
   const techniquesQuery = useListTechniquesQuery();
   const tagsQuery = useListTagsQuery();
+  const { isError, refetch } = combineQueries(techniquesQuery, tagsQuery);
 
-  function refetchOptions() {
-    void techniquesQuery.refetch();
-    void tagsQuery.refetch();
-  }
-
-  if (techniquesQuery.isError || tagsQuery.isError) {
-    return <RetryNotice message={t('gallery.filter.optionsError')} onRetry={refetchOptions} />;
-  }
+  if (isError) return <RetryNotice message={t('gallery.filter.optionsError')} onRetry={refetch} />;
   if (!techniquesQuery.data || !tagsQuery.data) {
     return (
       <Skeleton>

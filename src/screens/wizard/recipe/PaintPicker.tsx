@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { CardListSkeleton } from '../../../components/CardList';
 import { ErrorState } from '../../../components/ErrorState';
 import { useModalController } from '../../../components/useModalController';
 import { DEFAULT_PAINT_QUERY, type Paint } from '../../../models/paint';
@@ -11,7 +12,7 @@ import { useServices } from '../../../services/platformContext';
 import { useListPaintsQuery } from '../../../store/paintApi';
 import { NewPaintSheet } from './NewPaintSheet';
 import { PaintPickerList } from './PaintPickerList';
-import { SearchSheet, SearchSheetSkeleton } from './SearchSheet';
+import { SearchSheet } from './SearchSheet';
 import { useRecipeEditor } from './useRecipeEditor';
 
 export function PaintPicker({ recipe, onClosed }: { recipe: Recipe; onClosed: () => void }) {
@@ -49,7 +50,7 @@ export function PaintPicker({ recipe, onClosed }: { recipe: Recipe; onClosed: ()
 
   function renderResults() {
     if (isError) return <ErrorState title={t('recipe.picker.loadError')} onRetry={refetch} />;
-    if (!paints) return <SearchSheetSkeleton />;
+    if (!paints) return <CardListSkeleton />;
     return (
       <PaintPickerList
         recipe={recipe}

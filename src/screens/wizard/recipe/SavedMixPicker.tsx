@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CardListSkeleton } from '../../../components/CardList';
 import { ColorBands } from '../../../components/ColorBands';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
@@ -18,7 +19,7 @@ import { useListSavedMixesQuery } from '../../../store/recipeApi';
 import { radii } from '../../../theme/layout';
 import { useAppTheme } from '../../../theme/theme';
 import { AddStatus } from './AddStatus';
-import { SearchSheet, SearchSheetSkeleton } from './SearchSheet';
+import { SearchSheet } from './SearchSheet';
 import { useRecipeEditor } from './useRecipeEditor';
 
 function MixSwatch({ lines }: { lines: RecipeLine[] }) {
@@ -69,11 +70,12 @@ export function SavedMixPicker({ recipe, onClosed }: { recipe: Recipe; onClosed:
 
   function renderResults() {
     if (isError) return <ErrorState title={t('recipe.savedMixes.loadError')} onRetry={refetch} />;
-    if (!savedMixes) return <SearchSheetSkeleton />;
+    if (!savedMixes) return <CardListSkeleton />;
     if (savedMixes.length === 0) {
       const cause = searchText.trim() === '' ? 'empty' : 'noMatches';
       return (
         <EmptyState
+          isAnnounced
           icon="link-variant"
           title={t(`recipe.savedMixes.${cause}Title`)}
           message={t(`recipe.savedMixes.${cause}Message`)}

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { SearchField } from '../../../components/SearchField';
-import { ListSkeleton } from '../../../components/Skeleton';
 import type { ModalController } from '../../../components/useModalController';
 import { spacing } from '../../../theme/layout';
 
@@ -33,13 +32,8 @@ export function SearchSheet({ controller, title, searchFieldProps, children }: S
   );
 }
 
-export function SearchSheetSkeleton() {
-  return <ListSkeleton style={styles.skeleton} />;
-}
-
 const styles = StyleSheet.create({
   // The offset aligns the label with the screen margin.
   done: { left: spacing.small },
   searchField: { marginHorizontal: spacing.screen, marginBottom: spacing.medium },
-  skeleton: { marginHorizontal: spacing.screen },
 });

@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { CURATED_TECHNIQUES } from '../../../models/curatedTechniques';
 import type { TechniqueSummary } from '../../../models/technique';
 import { spacing } from '../../../theme/layout';
-import { useGoToTechniques } from '../../techniques/useGoToTechniques';
+import { useGoToTechniques } from '../../shared/useGoToTechniques';
 import { GoToTiles } from './GoToTiles';
 
 type TechniqueOptionsProps = {

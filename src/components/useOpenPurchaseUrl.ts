@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/ToastProvider';
-import { useServices } from '../../services/platformContext';
-import { isWebUrl } from '../../utils/links';
+import { useServices } from '../services/platformContext';
+import { isWebUrl } from '../utils/links';
+import { useToast } from './ToastProvider';
 
 /** Returns a function that opens a web URL in the browser. Any other URL, or a failure, displays a toast. */
 export function useOpenPurchaseUrl(): (url: string) => void {

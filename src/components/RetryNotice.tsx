@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from './Button';
+import { Notice } from './Notice';
 
 /** A failed read that affects only a part of the screen. */
 export function RetryNotice({ message, onRetry }: { message: string; onRetry: () => void }) {
@@ -9,7 +9,9 @@ export function RetryNotice({ message, onRetry }: { message: string; onRetry: ()
     <Notice
       tone="error"
       message={message}
-      action={<Button variant="text" icon="refresh" label={t('common.retry')} onPress={onRetry} />}
+      action={
+        <Button variant="text" size="small" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      }
     />
   );
 }
