@@ -5,7 +5,7 @@ import { useAsyncAction } from './useAsyncAction';
 import { useModalController } from './useModalController';
 import { WriteErrorNotice } from './WriteErrorNotice';
 
-type ConfirmDialogProps = {
+export type ConfirmDialogProps = {
   title: string;
   message: string;
   confirmLabel: string;

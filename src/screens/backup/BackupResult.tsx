@@ -1,18 +1,15 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar';
 import { CountTiles } from '../../components/backup/CountTiles';
 import { StatusHeading } from '../../components/backup/StatusHeading';
 import { useBackupFormatters } from '../../components/backup/useBackupFormatters';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ExitGuard } from '../../components/ExitGuard';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useAppNavigation } from '../../navigation/routes';
 import { getBaseName } from '../../utils/fileUris';
 import type { CreatedBackup } from '../../workflows/backup/createBackup';
 import { useBackupDelivery } from './useBackupDelivery';
@@ -83,27 +80,13 @@ export function BackupResult({ backup, onDone }: { backup: CreatedBackup; onDone
           />
         </ActionBar>
       )}
-      <UnsavedBackupGuard isEnabled={!isDelivered} />
+      <ExitGuard
+        isEnabled={!isDelivered}
+        title={t('backup.result.leaveTitle')}
+        message={t('backup.result.leaveMessage')}
+        cancelLabel={t('backup.result.stay')}
+        confirmLabel={t('backup.result.leave')}
+      />
     </>
-  );
-}
-
-function UnsavedBackupGuard({ isEnabled }: { isEnabled: boolean }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
-
-  if (!blockedAction) return null;
-  return (
-    <ConfirmDialog
-      isDestructive
-      title={t('backup.result.leaveTitle')}
-      message={t('backup.result.leaveMessage')}
-      cancelLabel={t('backup.result.stay')}
-      confirmLabel={t('backup.result.leave')}
-      onConfirmed={() => navigation.dispatch(blockedAction)}
-      onClosed={() => setBlockedAction(null)}
-    />
   );
 }

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { useModalController } from '../../components/useModalController';
+import { RecoveryDialog } from '../../components/RecoveryDialog';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectDraftStatus } from '../../store/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -9,38 +7,25 @@ import { closeMixing, resumeMixing, selectRecoveredMixingSession } from '../../s
 
 /** Waits until no draft is recovered or open, so that it never opens with the draft's dialog. */
 export function MixingRecoveryDialog() {
-  const session = useAppSelector(selectRecoveredMixingSession);
-  const draftStatus = useAppSelector(selectDraftStatus);
-  return session && draftStatus === 'closed' ? <RecoveryPrompt title={session.values.title} /> : null;
-}
-
-function RecoveryPrompt({ title }: { title: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  // Both actions change the session status, which unmounts this dialog.
-  const controller = useModalController(() => {});
+  const session = useAppSelector(selectRecoveredMixingSession);
+  const draftStatus = useAppSelector(selectDraftStatus);
 
   function continueMixing() {
-    controller.closeModal(() => {
-      dispatch(resumeMixing());
-      navigation.navigate('MixingGuide');
-    });
+    dispatch(resumeMixing());
+    navigation.navigate('MixingGuide');
   }
 
+  if (!session || draftStatus !== 'closed') return null;
   return (
-    <Dialog
-      controller={controller}
+    <RecoveryDialog
       title={t('repeat.guide.recoveryTitle')}
-      message={t('repeat.guide.recoveryMessage', { title })}
-      onRequestClose={continueMixing}
-    >
-      <Button label={t('repeat.guide.continueMixing')} onPress={continueMixing} />
-      <Button
-        label={t('common.discard')}
-        variant="danger"
-        onPress={() => controller.closeModal(() => dispatch(closeMixing()))}
-      />
-    </Dialog>
+      message={t('repeat.guide.recoveryMessage', { title: session.values.title })}
+      continueLabel={t('repeat.guide.continueMixing')}
+      onContinue={continueMixing}
+      onDiscard={() => dispatch(closeMixing())}
+    />
   );
 }

@@ -13,6 +13,7 @@ import { createTestServices } from '../../../dev/testing/createTestServices';
 import {
   enterText,
   launchApp,
+  pressAndroidBack,
   pressButton,
   pressControl,
   renderApp,
@@ -162,6 +163,16 @@ describe('the mixing guide', () => {
     await pressButton('Continue mixing');
 
     expect(screen.getByRole('checkbox', { name: /^Blue/ })).toBeChecked();
+  });
+
+  it('keeps the recovery dialog open on Android Back', async () => {
+    const services = await openPourAgain();
+    await checkFirstPaint();
+    await restartApp(services);
+
+    await pressAndroidBack();
+
+    expect(screen.getByText('Continue mixing?')).toBeOnTheScreen();
   });
 
   it('offers to continue only after a recovered draft is closed', async () => {

@@ -1,8 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { useModalController } from '../../components/useModalController';
+import { RecoveryDialog } from '../../components/RecoveryDialog';
 import type { DraftSession } from '../../models/draft';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectDraftSession, selectDraftStatus } from '../../store/draftSlice';
@@ -11,42 +8,27 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 /** Offers to continue the draft that startup recovered. */
 export function DraftRecoveryDialog() {
-  const session = useAppSelector(state =>
-    selectDraftStatus(state) === 'recovered' ? selectDraftSession(state) : null,
-  );
-  const [isDismissed, setIsDismissed] = useState(false);
-  if (!session || isDismissed) return null;
-  return <RecoveryPrompt session={session} onClosed={() => setIsDismissed(true)} />;
-}
-
-/** The dialog requires a choice, because the next draft would overwrite the recovery copy. */
-function ignoreCloseRequest() {}
-
-function RecoveryPrompt({ session, onClosed }: { session: DraftSession; onClosed: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const controller = useModalController(onClosed);
-  const title = session.draft.title.trim();
+  const session = useAppSelector(state =>
+    selectDraftStatus(state) === 'recovered' ? selectDraftSession(state) : null,
+  );
 
-  async function openWizard() {
-    await dispatch(resumeDraft(session));
+  async function openWizard(recoveredSession: DraftSession) {
+    await dispatch(resumeDraft(recoveredSession));
     navigation.navigate('PourWizard');
   }
 
+  if (!session) return null;
+  const title = session.draft.title.trim();
   return (
-    <Dialog
-      controller={controller}
+    <RecoveryDialog
       title={t('wizard.recovery.title')}
       message={title ? t('wizard.recovery.message', { title }) : t('wizard.recovery.untitledMessage')}
-      onRequestClose={ignoreCloseRequest}
-    >
-      <Button label={t('wizard.recovery.continue')} onPress={() => controller.closeModal(openWizard)} />
-      <Button
-        variant="danger"
-        label={t('common.discard')}
-        onPress={() => controller.closeModal(() => dispatch(discardDraft()))}
-      />
-    </Dialog>
+      continueLabel={t('wizard.recovery.continue')}
+      onContinue={() => openWizard(session)}
+      onDiscard={() => dispatch(discardDraft())}
+    />
   );
 }

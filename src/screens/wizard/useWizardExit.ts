@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { hasUnsavedChanges, type DraftSession } from '../../models/draft';
 import { useAppNavigation } from '../../navigation/routes';
+import { useBeforeRemove } from '../../navigation/useBeforeRemove';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { discardDraft } from '../../store/draftThunks';
 import { useAppDispatch } from '../../store/hooks';
@@ -25,10 +26,7 @@ export function useWizardExit(session: DraftSession, { isImporting, isSaving }: 
     setIsDiscardDialogOpen(true);
   });
 
-  useEffect(() => {
-    if (isGuarded || outcome === 'saved') return;
-    return navigation.addListener('beforeRemove', () => void dispatch(discardDraft()));
-  }, [navigation, dispatch, isGuarded, outcome]);
+  useBeforeRemove(!isGuarded && outcome !== 'saved', () => dispatch(discardDraft()));
 
   const leaveWizard = useEffectEvent(() => {
     const isAboveDetail = navigation.getState().routes.at(-2)?.name === 'PourDetail';
