@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormatters } from '../i18n/I18nProvider';
 import type { PourSummary } from '../models/pour';
-import { radii } from '../theme/layout';
 import { ListRow, type ListRowProps } from './ListRow';
-import { PourCover } from './PourCover';
+import { CoverThumbnail } from './PourCover';
 
 export function AttemptRow({ attempt, ...rowProps }: { attempt: PourSummary } & Partial<ListRowProps>) {
   const { t } = useTranslation();
@@ -16,12 +14,8 @@ export function AttemptRow({ attempt, ...rowProps }: { attempt: PourSummary } & 
         date: formatDate(attempt.pourDate),
         rating: t('common.starCount', { count: attempt.rating }),
       })}
-      leading={<PourCover cover={attempt} style={styles.cover} />}
+      leading={<CoverThumbnail cover={attempt} />}
       {...rowProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  cover: { width: 52, height: 52, borderRadius: radii.small },
-});

@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { PaintSwatch } from './PaintSwatch';
 import { PourCover } from './PourCover';
+import { SelectionOutline } from './SelectionOutline';
 import { StarRating } from './StarRating';
 import { Touchable } from './Touchable';
 
@@ -33,7 +34,7 @@ export const PourCard = memo(function PourCard({ pour, isSelected, onPress }: Po
       <View>
         <PourCover cover={pour} style={styles.cover} />
         <View style={[styles.coverOutline, { borderColor: colors.swatchOutline }]} />
-        {isSelected && <View style={[styles.selectionOutline, { borderColor: colors.primary }]} />}
+        {isSelected && <SelectionOutline radius={radii.photo} />}
         {pour.isSold && <Badge label={t('common.sold')} tone="overlay" style={styles.badge} />}
       </View>
       <AppText
@@ -60,12 +61,6 @@ export const PourCard = memo(function PourCard({ pour, isSelected, onPress }: Po
 const styles = StyleSheet.create({
   cover: { aspectRatio: COVER_ASPECT_RATIO },
   coverOutline: { position: 'absolute', inset: 0, borderWidth: 1, borderRadius: radii.photo, opacity: 0.5 },
-  selectionOutline: {
-    position: 'absolute',
-    inset: -5,
-    borderWidth: 3,
-    borderRadius: radii.photo + 5,
-  },
   badge: { position: 'absolute', top: spacing.small, left: spacing.small },
   title: { marginTop: spacing.small, marginBottom: 2 },
   footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -11,7 +11,7 @@ import { ColorBands } from './ColorBands';
 import { Icon } from './Icon';
 
 type PourCoverProps = {
-  cover: Cover;
+  cover: Pick<Cover, 'coverFileName'> & Partial<Cover>;
   variant?: PhotoVariant;
   /** Called when the photo is displayed or has failed to load. */
   onSettled?: () => void;
@@ -21,7 +21,7 @@ type PourCoverProps = {
 
 /** A stored photo. Without one, or if its file is missing: the paint colors, or else a neutral tile. */
 export function PourCover({
-  cover: { coverFileName, swatchHexes },
+  cover: { coverFileName, swatchHexes = [] },
   variant = 'thumbnail',
   onSettled,
   style,
@@ -62,6 +62,10 @@ export function PourCover({
   return (
     <View style={[styles.tile, { backgroundColor: colors.surfaceVariant }, style]}>{renderContent()}</View>
   );
+}
+
+export function CoverThumbnail({ cover, size = 52 }: Pick<PourCoverProps, 'cover'> & { size?: number }) {
+  return <PourCover cover={cover} style={{ width: size, height: size, borderRadius: radii.small }} />;
 }
 
 const styles = StyleSheet.create({

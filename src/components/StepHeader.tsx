@@ -38,6 +38,5 @@ const styles = StyleSheet.create({
   },
   side: { minWidth: 56 },
   labels: { flex: 1 },
-  // The offset aligns the label of a text Button with the screen margin.
-  trailing: { alignItems: 'flex-end', left: spacing.small },
+  trailing: { alignItems: 'flex-end' },
 });

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/I18nProvider';
-import { spacing } from '../../theme/layout';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { StatisticTiles } from '../StatisticTiles';
 
 type Counts = { pourCount: number; photoCount: number; paintCount: number };
 
@@ -15,21 +12,9 @@ export function CountTiles({ counts }: { counts: Counts }) {
     { name: 'photos', count: counts.photoCount },
     { name: 'paints', count: counts.paintCount },
   ] as const;
-  return (
-    <View style={styles.row}>
-      {tiles.map(({ name, count }) => (
-        <Card key={name} accessible style={styles.tile}>
-          <AppText variant="display">{formatNumber(count)}</AppText>
-          <AppText variant="secondary" color="onSurfaceVariant">
-            {t(`backup.counts.${name}`, { count })}
-          </AppText>
-        </Card>
-      ))}
-    </View>
-  );
+  const statistics = tiles.map(({ name, count }) => ({
+    label: t(`backup.counts.${name}`, { count }),
+    value: formatNumber(count),
+  }));
+  return <StatisticTiles statistics={statistics} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  tile: { flexGrow: 1, minWidth: 84, padding: spacing.medium },
-});

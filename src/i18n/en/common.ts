@@ -12,6 +12,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   keepEditing: 'Keep editing',
+  labeledValue: '{{label}}: {{value}}',
   loading: 'Loading',
   logPour: 'Log a pour',
   more: 'More',

@@ -6,7 +6,6 @@ export const insights = {
     message: 'See your average rating and which techniques work best for you.',
   },
   totals: { pours: 'Total pours', rating: 'Average rating', techniques: 'Techniques tried' },
-  labeledValue: '{{label}}: {{value}}',
   ratingSummary_one: '{{name}}, {{rating}} stars from {{count, number}} pour',
   ratingSummary_other: '{{name}}, {{rating}} stars from {{count, number}} pours',
   techniques: {

@@ -18,7 +18,7 @@ export function MonthlyPoursCard({ months }: { months: MonthlyPourCount[] }) {
   const maxPourCount = Math.max(...pourCounts, 1);
 
   function describeMonth({ month, pourCount }: MonthlyPourCount): string {
-    return t('insights.labeledValue', {
+    return t('common.labeledValue', {
       label: formatDate(`${month}-01`, { month: 'long', year: 'numeric' }),
       value: t('common.pourCount', { count: pourCount }),
     });

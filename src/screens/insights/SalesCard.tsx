@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Statistic } from '../../components/Statistic';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { SalesTotal } from '../../models/insights';
 import { spacing } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';
 import { InsightCard, InsightHint } from './InsightCard';
-import { Statistic } from './Statistic';
 
 export function SalesCard({ totals }: { totals: SalesTotal[] }) {
   const { t } = useTranslation();

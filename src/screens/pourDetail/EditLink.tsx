@@ -1,15 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { spacing } from '../../theme/layout';
 
 /** The "Edit" button beside a section title. `accessibilityLabel` also names the section. */
 export function EditLink(props: { accessibilityLabel: string; onPress: () => void }) {
   const { t } = useTranslation();
-  return <Button variant="text" size="small" label={t('common.edit')} style={styles.button} {...props} />;
+  return (
+    <Button
+      isEdgeAligned
+      variant="text"
+      size="small"
+      label={t('common.edit')}
+      style={styles.button}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   // The touch target extends beyond the title row, so that sections have equal spacing with and without it.
-  button: { marginVertical: -10, marginRight: -spacing.small },
+  button: { marginVertical: -10 },
 });

@@ -1,10 +1,10 @@
 import { dequal } from 'dequal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import { PourCover } from '../../components/PourCover';
+import { CoverThumbnail } from '../../components/PourCover';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useModalController } from '../../components/useModalController';
 import { WriteErrorNotice } from '../../components/WriteErrorNotice';
@@ -15,7 +15,6 @@ import { useCurrentDate, useServices } from '../../services/platformContext';
 import { useAppSelector } from '../../store/hooks';
 import { useSaveSaleMutation } from '../../store/pourApi';
 import { selectSettings } from '../../store/settingsSlice';
-import { radii } from '../../theme/layout';
 import { SaleFields } from './SaleFields';
 
 export function SaleSheet({ pour, onClosed }: { pour: Pour; onClosed: () => void }) {
@@ -47,7 +46,7 @@ export function SaleSheet({ pour, onClosed }: { pour: Pour; onClosed: () => void
       controller={controller}
       title={t(pour.sale ? 'sale.edit' : 'sale.markSold')}
       subtitle={[pour.title, formatSize(pour.surface)].filter(Boolean).join(' · ')}
-      leading={<PourCover cover={getCover(pour)} style={styles.cover} />}
+      leading={<CoverThumbnail cover={getCover(pour)} />}
       hasUnsavedChanges={!dequal(input, initialInput)}
       footer={
         <>
@@ -65,7 +64,3 @@ export function SaleSheet({ pour, onClosed }: { pour: Pour; onClosed: () => void
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  cover: { width: 52, height: 52, borderRadius: radii.small },
-});

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { PourCover } from '../../components/PourCover';
+import { CoverThumbnail } from '../../components/PourCover';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { PourConflict } from '../../models/backup/restorePlan';
 import { getCover } from '../../models/pour';
-import { radii, spacing } from '../../theme/layout';
+import { spacing } from '../../theme/layout';
 
 const VERSIONS = ['local', 'backup'] as const;
 
@@ -23,7 +23,7 @@ export function ConflictRow({ conflict, isReplaced, onChange }: ConflictRowProps
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
-        <PourCover cover={getCover(localPour)} style={styles.cover} />
+        <CoverThumbnail cover={getCover(localPour)} size={60} />
         <View style={styles.labels}>
           <AppText variant="cardTitle">{localPour.title}</AppText>
           {backupPour.title !== localPour.title && (
@@ -60,6 +60,5 @@ export function ConflictRow({ conflict, isReplaced, onChange }: ConflictRowProps
 const styles = StyleSheet.create({
   row: { gap: spacing.medium, padding: spacing.row },
   summary: { flexDirection: 'row', gap: spacing.medium },
-  cover: { width: 60, height: 60, borderRadius: radii.small },
   labels: { flex: 1 },
 });

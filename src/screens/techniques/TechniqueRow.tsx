@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
-import { PourCover } from '../../components/PourCover';
+import { CoverThumbnail } from '../../components/PourCover';
 import type { TechniqueSummary } from '../../models/technique';
-import { radii } from '../../theme/layout';
 
 type TechniqueRowProps = Omit<ListRowProps, 'title'> & { technique: TechniqueSummary };
 
@@ -16,12 +14,8 @@ export function TechniqueRow({
     <ListRow
       title={name}
       subtitle={pourCount > 0 ? t('common.pourCount', { count: pourCount }) : t('techniques.unused')}
-      leading={<PourCover cover={{ coverFileName, swatchHexes: [] }} style={styles.cover} />}
+      leading={<CoverThumbnail cover={{ coverFileName }} size={44} />}
       {...rowProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  cover: { width: 44, height: 44, borderRadius: radii.small },
-});

@@ -42,6 +42,7 @@ export function WizardHeader({
           trailing={
             hasSaveButton && (
               <Button
+                isEdgeAligned
                 variant="text"
                 label={t('common.save')}
                 isDisabled={!isStepValid}

@@ -31,6 +31,7 @@ export function DateRangeField({ range, errorMessage, onChange }: DateRangeField
         </AppText>
         {range && (
           <Button
+            isEdgeAligned
             variant="text"
             size="small"
             label={t('gallery.filter.clearDates')}
@@ -69,7 +70,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -spacing.medium,
-    marginRight: -spacing.small,
     marginBottom: -spacing.extraSmall,
   },
   label: { flex: 1 },

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
@@ -12,7 +11,6 @@ import { useModalController } from '../../../components/useModalController';
 import { validateDateRange } from '../../../models/dateRange';
 import { EMPTY_FILTERS, STATUS_FILTERS, type PourFilters } from '../../../models/galleryQuery';
 import { RATINGS } from '../../../models/pour';
-import { spacing } from '../../../theme/layout';
 import { toggleItem } from '../../../utils/arrays';
 import { ColorFamilyField } from './ColorFamilyField';
 import { DateRangeField } from './DateRangeField';
@@ -51,12 +49,7 @@ export function FilterSheet({ initialFilters, onApply, onClosed }: FilterSheetPr
       controller={controller}
       title={t('gallery.filter.title')}
       trailing={
-        <Button
-          variant="text"
-          label={t('gallery.filter.reset')}
-          onPress={resetFilters}
-          style={styles.resetButton}
-        />
+        <Button isEdgeAligned variant="text" label={t('gallery.filter.reset')} onPress={resetFilters} />
       }
       footer={
         <>
@@ -101,7 +94,3 @@ export function FilterSheet({ initialFilters, onApply, onClosed }: FilterSheetPr
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  resetButton: { marginRight: -spacing.small },
-});

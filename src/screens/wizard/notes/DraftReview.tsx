@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { FormField } from '../../../components/FormField';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
-import { PourCover } from '../../../components/PourCover';
+import { CoverThumbnail } from '../../../components/PourCover';
 import { StarRating } from '../../../components/StarRating';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import type { PourDraft, WizardStep } from '../../../models/draft';
@@ -14,7 +14,7 @@ import { getRecipePaintKeys } from '../../../models/recipeEditing';
 import { parseSurfaceInput, type SurfaceInput } from '../../../models/surfaceInput';
 import { useServices } from '../../../services/platformContext';
 import { useListTechniquesQuery } from '../../../store/techniqueApi';
-import { radii, spacing } from '../../../theme/layout';
+import { spacing } from '../../../theme/layout';
 
 function useRecipeSummary(recipe: Recipe): string {
   const { t } = useTranslation();
@@ -72,7 +72,7 @@ export function DraftReview({
       <ListGroup>
         <ListRow
           {...getRowProps('basics', draft.title)}
-          leading={<PourCover cover={getCover(draft)} style={styles.cover} />}
+          leading={<CoverThumbnail cover={getCover(draft)} size={44} />}
           details={
             <View style={styles.details}>
               <StarRating rating={draft.rating ?? 0} />
@@ -92,5 +92,4 @@ export function DraftReview({
 
 const styles = StyleSheet.create({
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
-  cover: { width: 44, height: 44, borderRadius: radii.small },
 });

@@ -18,7 +18,7 @@ export function PhotoPreview({ photo, isCover, onMakeCover }: PhotoPreviewProps)
     <View style={styles.frame}>
       <PourCover
         variant="full"
-        cover={{ coverFileName: photo.fileName, swatchHexes: [] }}
+        cover={{ coverFileName: photo.fileName }}
         style={[StyleSheet.absoluteFill, styles.photo]}
       />
       <View style={styles.overlay}>

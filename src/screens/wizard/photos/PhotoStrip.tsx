@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { SELECTION_INSET } from '../../../components/SelectionOutline';
 import type { Photo } from '../../../models/photo';
 import { useServices } from '../../../services/platformContext';
 import { spacing } from '../../../theme/layout';
-import { SELECTION_INSET } from '../SelectableCover';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 // Without a threshold, the list's pan gesture also captures vertical scrolling.

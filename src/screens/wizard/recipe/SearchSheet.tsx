@@ -23,7 +23,7 @@ export function SearchSheet({ controller, title, searchFieldProps, children }: S
       controller={controller}
       title={title}
       trailing={
-        <Button label={t('common.done')} variant="text" onPress={controller.closeModal} style={styles.done} />
+        <Button isEdgeAligned label={t('common.done')} variant="text" onPress={controller.closeModal} />
       }
     >
       <SearchField {...searchFieldProps} style={styles.searchField} />
@@ -33,7 +33,5 @@ export function SearchSheet({ controller, title, searchFieldProps, children }: S
 }
 
 const styles = StyleSheet.create({
-  // The offset aligns the label with the screen margin.
-  done: { left: spacing.small },
   searchField: { marginHorizontal: spacing.screen, marginBottom: spacing.medium },
 });

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconCircle } from '../../../components/IconCircle';
+import { SELECTION_INSET } from '../../../components/SelectionOutline';
 import { Touchable } from '../../../components/Touchable';
 import type { TechniqueSummary } from '../../../models/technique';
 import { spacing } from '../../../theme/layout';
-import { SelectableCover, SELECTION_INSET } from '../SelectableCover';
+import { SelectableCover } from '../SelectableCover';
 
 const COVER_WIDTH = 104;
 const COVER_HEIGHT = 90;

@@ -45,12 +45,12 @@ export function TechniqueStep({ techniqueId }: { techniqueId: string | null }) {
     <ScrollContent contentContainerStyle={styles.content}>
       <TitleRow title={t('wizard.steps.technique')}>
         <Button
+          isEdgeAligned
           variant="text"
           size="small"
           icon="plus"
           label={t('techniques.new')}
           onPress={() => setIsNameSheetOpen(true)}
-          style={styles.newButton}
         />
       </TitleRow>
       {renderOptions()}
@@ -70,5 +70,4 @@ export function TechniqueStep({ techniqueId }: { techniqueId: string | null }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.medium },
-  newButton: { marginHorizontal: -spacing.small },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from './AppText';
 
 type StatisticProps = {
   label: string;
@@ -13,7 +13,7 @@ type StatisticProps = {
 export function Statistic({ label, value, variant, style }: StatisticProps) {
   const { t } = useTranslation();
   return (
-    <View accessible role="group" aria-label={t('insights.labeledValue', { label, value })} style={style}>
+    <View accessible role="group" aria-label={t('common.labeledValue', { label, value })} style={style}>
       <AppText adjustsFontSizeToFit variant={variant} numberOfLines={1}>
         {value}
       </AppText>
