@@ -3,7 +3,7 @@ import { getErrorCode } from '../models/errors';
 import { validateText, type TextRule } from '../models/fields';
 import type { RecipeLine } from '../models/recipe';
 import type { MeasureUnit } from '../models/scaling';
-import type { Surface } from '../models/surface';
+import type { Surface, SurfaceShape } from '../models/surface';
 import { getCurrencyDecimalCount, toMajorUnits } from '../utils/currencies';
 import { parseDateString } from '../utils/dates';
 import { MAX_QUANTITY_DECIMAL_COUNT, type NumberErrorCode } from '../utils/numberParsing';
@@ -77,6 +77,10 @@ export function createFormatters(t: TFunction, languageTag: string) {
     return t(line.amountUnit === 'parts' && line.amount !== null ? 'terms.perPartPaint' : 'terms.inEachCup');
   }
 
+  function formatShape(shape: SurfaceShape): string {
+    return t(shape === 'other' ? 'terms.otherShape' : `terms.surfaceShapes.${shape}`);
+  }
+
   function formatDepth({ depth, unit }: Surface): string | null {
     if (depth === null) return null;
     return t('terms.sizes.depth', { length: formatNumber(depth), unit: t(`terms.lengthUnits.${unit}`) });
@@ -127,6 +131,7 @@ export function createFormatters(t: TFunction, languageTag: string) {
     formatAmount,
     formatLineName,
     formatLineCaption,
+    formatShape,
     formatDepth,
     formatSize,
     formatTextError,

@@ -12,6 +12,7 @@ import { paints } from './en/paints';
 import { paywall } from './en/paywall';
 import { recipe } from './en/recipe';
 import { repeat } from './en/repeat';
+import { restore } from './en/restore';
 import { sale } from './en/sale';
 import { settings } from './en/settings';
 import { share } from './en/share';
@@ -34,6 +35,7 @@ const translation = {
   paywall,
   recipe,
   repeat,
+  restore,
   sale,
   settings,
   share,

@@ -12,7 +12,6 @@ export const compare = {
   none: 'none',
   properties: { technique: 'Technique', surfaceType: 'Surface', size: 'Size' },
   batchSize: 'Batch size',
-  multiplier: '× {{scaleFactor}}',
   mixName: 'Mix name',
   pouringOrder: 'Pouring order',
   inMix: 'In {{name}}',

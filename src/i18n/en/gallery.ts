@@ -7,7 +7,6 @@ export const gallery = {
   empty: {
     title: 'Log your first pour',
     message: 'Add a photo and the recipe while it’s fresh, so you can make it again.',
-    restore: 'Restore from a backup',
   },
   noMatches: {
     title: 'No pours match',

@@ -1,5 +1,4 @@
 export const paints = {
-  title: 'Paints',
   colorCount_one: '{{count, number}} color',
   colorCount_other: '{{count, number}} colors',
   brandCount_one: '{{count, number}} brand',
@@ -12,14 +11,14 @@ export const paints = {
   usage_other: '{{brand}} · {{count, number}}\u00A0pours',
   buyPaint: 'Buy {{colorName}} again',
   linkFailed: 'That link wouldn’t open. Edit the paint to check it.',
-  loadFailed: 'We couldn’t load your paints',
+  loadError: 'We couldn’t load your paints',
   emptyTitle: 'Your paints gather here',
   emptyMessage: 'Every paint you add to a recipe joins your library, ready to pick again or reorder.',
   noMatchesTitle: 'No paints match',
   noMatchesMessage: 'Try part of a color name or a brand.',
   showAll: 'Show all paints',
   detail: {
-    loadFailed: 'We couldn’t load this paint',
+    loadError: 'We couldn’t load this paint',
     missingTitle: 'This paint is gone',
     missingMessage: 'It was deleted, or merged with another paint in your library.',
     addSwatch: 'Add a swatch',

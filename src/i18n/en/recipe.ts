@@ -1,5 +1,4 @@
 export const recipe = {
-  title: 'Recipe',
   addPaint: 'Add paint',
   added: 'Added',
   linkMix: 'Link mix',
@@ -11,8 +10,6 @@ export const recipe = {
   nameWithAmount: '{{name}} · {{amount}}',
   lineLimit: 'A recipe can hold up to {{maxCount}} lines. Remove some to add more.',
   picker: {
-    search: 'Search paints',
-    searchPlaceholder: 'Color or brand',
     listLabel: 'Your paints, most used first',
     newPaint: 'New paint',
     addToRecipe: 'Add to recipe',
@@ -22,7 +19,6 @@ export const recipe = {
     emptyMessage: 'Add your first one. Once you save this pour, it will be here for the next.',
     noMatchesTitle: 'No paints match',
     noMatchesMessage: 'Check the spelling, or add it as new.',
-    loadError: 'We couldn’t load your paints',
   },
   line: {
     amount: 'Amount',

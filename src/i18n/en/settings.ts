@@ -1,6 +1,5 @@
 export const settings = {
   defaults: 'Defaults',
-  units: 'Units',
   appearance: 'Appearance',
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
   coverage: {
@@ -17,10 +16,7 @@ export const settings = {
     appearance: 'Couldn’t save the appearance. Please try again.',
   },
   logbook: 'Your logbook',
-  techniques: 'Techniques',
   goToCount: '{{count}} Go-To',
-  tags: 'Tags',
-  backup: 'Back up and export',
   subscription: 'Subscription',
   planNames: { yearly: 'Yearly plan', monthly: 'Monthly plan' },
   active: 'Active',

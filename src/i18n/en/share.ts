@@ -1,5 +1,4 @@
 export const share = {
-  title: 'Share',
   includeRecipe: 'Include the recipe',
   privacyHint: 'Notes and sales stay private.',
   shareImage: 'Share image',

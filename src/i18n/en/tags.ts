@@ -2,7 +2,7 @@ export const tags = {
   title: 'Tags',
   search: 'Search tags',
   hint: 'To merge two tags, rename one to match the other.',
-  loadFailed: 'We couldn’t load your tags',
+  loadError: 'We couldn’t load your tags',
   emptyTitle: 'No tags yet',
   emptyMessage:
     'Add tags like “ocean” or “gift” in the last step of a pour. You can rename, merge and delete them here.',

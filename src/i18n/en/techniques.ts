@@ -1,6 +1,6 @@
 export const techniques = {
   title: 'Techniques',
-  loadFailed: 'We couldn’t load your techniques',
+  loadError: 'We couldn’t load your techniques',
   goToSection: 'Go-To',
   goToCount: '{{count}} of {{maxCount}}',
   goToHint: 'These come first when you log a pour. Hold and drag to reorder them.',

@@ -29,6 +29,7 @@ export const terms = {
   perPartPaint: 'Per 1 part paint',
   houseMedium: 'House medium',
   ratio: 'Ratio: {{parts}}',
+  scaleFactor: '× {{scaleFactor}}',
   lineKinds: { paint: 'Paint', medium: 'Medium', additive: 'Additive', water: 'Water' },
   lengthUnits: { in: 'in', cm: 'cm' },
   surfaceTypes: {
@@ -39,6 +40,7 @@ export const terms = {
     other: 'Other',
   },
   surfaceShapes: { rectangle: 'Rectangle', square: 'Square', circle: 'Circle', oval: 'Oval', other: 'Other' },
+  otherShape: 'Other shape',
   sizes: {
     widthAndHeight: '{{width}} × {{height}} {{unit}}',
     width: '{{length}} {{unit}} wide',

@@ -2,7 +2,6 @@ export const wizard = {
   titles: { create: 'New pour', edit: 'Edit pour', repeat: 'Repeat pour' },
   stepCount: 'Step {{stepNumber}} of {{stepCount}}',
   progress: 'Progress',
-  next: 'Next',
   savePour: 'Save pour',
   saved: 'Your pour is saved.',
   steps: {
@@ -88,11 +87,9 @@ export const wizard = {
   technique: {
     namePlaceholder: 'Such as “Galaxy swipe”',
     selected: '“{{name}}” is selected for this pour.',
-    goTo: 'Go-To',
     goToTile: '{{name}}, Go-To',
     goToHint: 'Star your favorites to keep them up here.',
     curated: 'All techniques',
-    custom: 'Your techniques',
     descriptions: {
       'balloon-dip': 'Press blossoms into wet puddles',
       bloom: 'Blow cell activator over a pillow',

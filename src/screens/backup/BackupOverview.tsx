@@ -35,7 +35,7 @@ export function BackupOverview({
           <ListGroup>
             <ListRow
               hasChevron
-              title={t('backup.restore.link')}
+              title={t('restore.link')}
               leading={<Icon name="backup-restore" />}
               onPress={() => navigation.navigate('Restore')}
             />

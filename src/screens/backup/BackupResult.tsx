@@ -68,7 +68,7 @@ export function BackupResult({ backup, onDone }: { backup: CreatedBackup; onDone
           <Button
             variant="neutral"
             icon="export-variant"
-            label={t('backup.share')}
+            label={t('common.share')}
             isBusy={activeMethod === 'share'}
             onPress={shareBackup}
           />

@@ -62,7 +62,7 @@ function SpreadsheetRow({ name }: { name: SpreadsheetName }) {
               onSelect: saveSpreadsheet,
             },
             {
-              label: t('backup.share'),
+              label: t('common.share'),
               icon: 'export-variant',
               onSelect: shareSpreadsheet,
             },

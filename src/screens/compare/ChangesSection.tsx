@@ -47,8 +47,8 @@ export function ChangesSection({
         key="multiplier"
         title={t('compare.batchSize')}
         leading={<IconCircle icon="scale" />}
-        earlier={t('compare.multiplier', { scaleFactor: formatNumber(1) })}
-        later={t('compare.multiplier', { scaleFactor: formatNumber(scaleFactor) })}
+        earlier={t('terms.scaleFactor', { scaleFactor: formatNumber(1) })}
+        later={t('terms.scaleFactor', { scaleFactor: formatNumber(scaleFactor) })}
       />
     ),
     ...lineChanges.map(change => <LineChangeRow key={change.line.id} change={change} mixes={mixes} />),

@@ -6,19 +6,13 @@ import type { Surface } from '../../models/surface';
 
 export function usePropertyFormatter() {
   const { t } = useTranslation();
-  const { formatDepth, formatSize } = useFormatters();
+  const { formatDepth, formatShape, formatSize } = useFormatters();
 
   function formatShapeAndSize(surface: Surface): string {
     const { shape } = surface;
     const size = formatSize(surface);
     const isShapeImplied = size !== null && shape !== 'oval' && shape !== 'other';
-    return [
-      !isShapeImplied && t(shape === 'other' ? 'detail.otherShape' : `terms.surfaceShapes.${shape}`),
-      size,
-      formatDepth(surface),
-    ]
-      .filter(Boolean)
-      .join(', ');
+    return [!isShapeImplied && formatShape(shape), size, formatDepth(surface)].filter(Boolean).join(', ');
   }
 
   return function formatProperty(pour: PourDetail, property: ComparedProperty): string {

@@ -27,11 +27,7 @@ export function EmptyGallery() {
           </View>
         }
       >
-        <Button
-          variant="text"
-          label={t('gallery.empty.restore')}
-          onPress={() => navigation.navigate('Restore')}
-        />
+        <Button variant="text" label={t('restore.link')} onPress={() => navigation.navigate('Restore')} />
       </EmptyState>
     </View>
   );

@@ -67,7 +67,7 @@ function MixingGuide({ session }: { session: MixingSession }) {
         {nextStep ? (
           <Button
             isExpanded
-            label={t(nextStep.kind === 'cup' ? 'repeat.guide.nextCup' : 'repeat.guide.next')}
+            label={t(nextStep.kind === 'cup' ? 'repeat.guide.nextCup' : 'common.next')}
             onPress={() => selectStep(stepIndex + 1)}
           />
         ) : (

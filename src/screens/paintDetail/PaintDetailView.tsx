@@ -36,7 +36,7 @@ export function PaintDetailView({ paintId, isPane, onAction }: PaintDetailViewPr
   }
 
   function renderContent() {
-    if (isError) return <ErrorState title={t('paints.detail.loadFailed')} onRetry={refetch} />;
+    if (isError) return <ErrorState title={t('paints.detail.loadError')} onRetry={refetch} />;
     if (data === undefined) return <PaintDetailSkeleton />;
     if (!paint) {
       return (

@@ -20,7 +20,7 @@ export function PaintsHeader({ libraryPaints, query, onChangeQuery }: PaintsHead
   const isLibraryEmpty = libraryPaints?.length === 0;
   return (
     <View style={styles.header}>
-      <TitleRow title={t('paints.title')}>
+      <TitleRow title={t('tabs.Paints')}>
         {libraryPaints && !isLibraryEmpty && <LibraryCounts paints={libraryPaints} />}
       </TitleRow>
       {!isLibraryEmpty && (

@@ -36,7 +36,7 @@ export function PaintsScreen() {
   useDetailRouteOnCollapse(selectedPaint && !action ? selectedId : null, openPaint);
 
   function renderList() {
-    if (isError) return <ErrorState title={t('paints.loadFailed')} onRetry={refetch} />;
+    if (isError) return <ErrorState title={t('paints.loadError')} onRetry={refetch} />;
     if (!matchingPaints) return <CardListSkeleton rowCount={8} />;
     if (libraryPaints?.length === 0) return <EmptyLibrary />;
     if (matchingPaints.length === 0) {

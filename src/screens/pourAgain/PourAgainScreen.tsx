@@ -21,7 +21,7 @@ export function PourAgainScreen({ navigation, route }: RootScreenProps<'PourAgai
   const { isError, refetch } = combineQueries(pourQuery, attemptsQuery);
 
   function renderContent() {
-    if (isError) return <ErrorState title={t('repeat.loadError')} onRetry={refetch} />;
+    if (isError) return <ErrorState title={t('detail.loadError')} onRetry={refetch} />;
     if (pour === null) return <MissingPourState />;
     if (!pour || !attemptsQuery.data) return <RepeatSkeleton />;
     return <RepeatForm pour={pour} repeatTitle={getRepeatTitle(pour, attemptsQuery.data)} />;

@@ -65,7 +65,7 @@ export function ScalePreview({ cover, source, target, scaleFactor }: ScalePrevie
       <View style={[styles.factor, { minHeight: previewSize }]}>
         {scaleFactor !== null && (
           <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-            {t('repeat.scaleFactor', { scaleFactor: formatNumber(roundAboveZero(scaleFactor, 2)) })}
+            {t('terms.scaleFactor', { scaleFactor: formatNumber(roundAboveZero(scaleFactor, 2)) })}
           </AppText>
         )}
         <Icon name="arrow-right" color="primary" />

@@ -76,7 +76,7 @@ export function MultiplierField({ target }: { target: RepeatTarget }) {
         {commonTexts.map(text => (
           <Chip
             key={text}
-            label={t('repeat.scaleFactor', { scaleFactor: text })}
+            label={t('terms.scaleFactor', { scaleFactor: text })}
             isSelected={text === target.multiplierText}
             onPress={() => target.setMultiplierText(text)}
           />

@@ -53,7 +53,7 @@ export function DetailHeader({ pour, isPane, isSolid, onOpenMenu }: DetailHeader
         <IconButton
           icon="export-variant"
           variant={variant}
-          label={t('share.title')}
+          label={t('common.share')}
           onPress={() => navigation.navigate('SharePour', { pourId: pour.id })}
         />
       )}

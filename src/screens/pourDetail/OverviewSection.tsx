@@ -16,7 +16,7 @@ const STAR_SIZE = 30;
 /** The title, rating, date, technique and surface of `pour`. */
 export function OverviewSection({ pour }: { pour: PourDetail }) {
   const { t } = useTranslation();
-  const { formatDate, formatDepth, formatSize, formatWriteError } = useFormatters();
+  const { formatDate, formatDepth, formatShape, formatSize, formatWriteError } = useFormatters();
   const { openEditWizard, openGallery } = useLogbookNavigation();
   const { showError } = useToast();
   const [ratePour] = useRatePourMutation();
@@ -56,7 +56,7 @@ export function OverviewSection({ pour }: { pour: PourDetail }) {
           onPress={() => openEditWizard(pour, 'surface')}
         />
         <PropertyTile
-          label={t(shape === 'other' ? 'detail.otherShape' : `terms.surfaceShapes.${shape}`)}
+          label={formatShape(shape)}
           value={sizeText ?? t('detail.addSize')}
           valueColor={sizeText ? undefined : 'primary'}
           caption={formatDepth(pour.surface)}

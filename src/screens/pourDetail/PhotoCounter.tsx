@@ -4,5 +4,7 @@ import { Badge } from '../../components/Badge';
 export function PhotoCounter({ photoIndex, photoCount }: { photoIndex: number; photoCount: number }) {
   const { t } = useTranslation();
   if (photoCount < 2) return null;
-  return <Badge tone="overlay" label={t('detail.photoCounter', { number: photoIndex + 1, photoCount })} />;
+  return (
+    <Badge tone="overlay" label={t('detail.photoCounter', { photoNumber: photoIndex + 1, photoCount })} />
+  );
 }

@@ -40,7 +40,7 @@ export function PhotoPager({ pour, size }: { pour: Pour; size: { width: number; 
 
     return (
       <Touchable
-        aria-label={t('detail.photoLabel', { number: index + 1, photoCount })}
+        aria-label={t('detail.photoLabel', { photoNumber: index + 1, photoCount })}
         accessibilityHint={t('detail.photoHint')}
         tabIndex={index === photoIndex ? 0 : -1}
         unstable_pressDelay={PRESS_DELAY_MS}

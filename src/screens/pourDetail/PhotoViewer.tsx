@@ -41,7 +41,7 @@ export function PhotoViewer({ pour, initialIndex, onIndexChange, onClosed }: Pho
 
   function renderPhoto(photo: Photo, index: number) {
     return (
-      <View accessible role="img" aria-label={t('detail.photoLabel', { number: index + 1, photoCount })}>
+      <View accessible role="img" aria-label={t('detail.photoLabel', { photoNumber: index + 1, photoCount })}>
         <PourCover
           variant="full"
           cover={{ ...getCover(pour), coverFileName: photo.fileName }}

@@ -23,7 +23,7 @@ function PourMenu({ pour, onSelect, onClosed }: PourMenuProps) {
     { label: t('detail.editBasics'), icon: 'pencil-outline', onSelect: () => openEditWizard(pour, 'basics') },
     { label: t('detail.editTechnique'), icon: 'waves', onSelect: () => openEditWizard(pour, 'technique') },
     {
-      label: t('share.title'),
+      label: t('common.share'),
       icon: 'export-variant',
       onSelect: () => navigation.navigate('SharePour', { pourId: pour.id }),
     },

@@ -18,7 +18,7 @@ type ConflictRowProps = {
 export function ConflictRow({ conflict, isReplaced, onChange }: ConflictRowProps) {
   const { t } = useTranslation();
   const { localPour, backupPour, differingFields, removedPhotoCount } = conflict;
-  const fields = differingFields.map(field => t(`backup.conflicts.fields.${field}`)).join(', ');
+  const fields = differingFields.map(field => t(`restore.conflicts.fields.${field}`)).join(', ');
 
   return (
     <View style={styles.row}>
@@ -28,29 +28,29 @@ export function ConflictRow({ conflict, isReplaced, onChange }: ConflictRowProps
           <AppText variant="cardTitle">{localPour.title}</AppText>
           {backupPour.title !== localPour.title && (
             <AppText variant="secondary">
-              {t('backup.conflicts.backupTitle', { title: backupPour.title })}
+              {t('restore.conflicts.backupTitle', { title: backupPour.title })}
             </AppText>
           )}
           <AppText variant="secondary" color="onSurfaceVariant">
-            {t('backup.conflicts.differences', { fields })}
+            {t('restore.conflicts.differences', { fields })}
           </AppText>
           {backupPour.updatedAt > localPour.updatedAt && (
             <AppText variant="secondaryMedium" color="primary">
-              {t('backup.conflicts.backupIsNewer')}
+              {t('restore.conflicts.backupIsNewer')}
             </AppText>
           )}
         </View>
       </View>
       <SegmentedControl
-        label={t('backup.conflicts.choiceLabel', { title: localPour.title })}
+        label={t('restore.conflicts.choiceLabel', { title: localPour.title })}
         values={VERSIONS}
         selectedValue={isReplaced ? 'backup' : 'local'}
-        getLabel={version => t(`backup.conflicts.choices.${version}`)}
+        getLabel={version => t(`restore.conflicts.choices.${version}`)}
         onChange={version => onChange(version === 'backup')}
       />
       {isReplaced && removedPhotoCount > 0 && (
         <AppText variant="secondary" color="error">
-          {t('backup.conflicts.removedPhotos', { count: removedPhotoCount })}
+          {t('restore.conflicts.removedPhotos', { count: removedPhotoCount })}
         </AppText>
       )}
     </View>

@@ -17,7 +17,7 @@ const MAX_LISTED_TITLE_COUNT = 3;
 export function PreviewSummary({ preview }: { preview: RestorePreview }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const title = t('backup.restore.backupDate', { date: formatDate(toDateString(preview.createdAt)) });
+  const title = t('restore.backupDate', { date: formatDate(toDateString(preview.createdAt)) });
   useAnnouncement(title);
   return (
     <>
@@ -29,14 +29,14 @@ export function PreviewSummary({ preview }: { preview: RestorePreview }) {
         />
       </ListGroup>
       {hasAdditions(preview.counts) && (
-        <Section title={t('backup.restore.additions')}>
+        <Section title={t('restore.additions')}>
           <PourTitles pours={preview.plan.newPours} />
           <RestoreCountList counts={preview.counts} />
         </Section>
       )}
       {preview.plan.isLogbookEmpty && (
         <AppText variant="secondary" color="onSurfaceVariant">
-          {t('backup.restore.settingsNote')}
+          {t('restore.settingsNote')}
         </AppText>
       )}
     </>
@@ -52,7 +52,7 @@ function PourTitles({ pours }: { pours: Pour[] }) {
     <ListGroup>
       <ListRow
         title={latestPours.map(pour => pour.title).join(', ')}
-        subtitle={otherCount > 0 ? t('backup.restore.otherPours', { count: otherCount }) : undefined}
+        subtitle={otherCount > 0 ? t('restore.otherPours', { count: otherCount }) : undefined}
         leading={<Icon name="view-grid-outline" />}
       />
     </ListGroup>

@@ -18,14 +18,14 @@ export function RestoreCountList({ counts }: { counts: RestoreCounts }) {
         <ListGroup>
           {techniqueCount > 0 && (
             <ListRow
-              title={t('backup.restore.techniqueCount')}
+              title={t('restore.techniqueCount')}
               value={formatNumber(techniqueCount)}
               leading={<Icon name="water-outline" />}
             />
           )}
           {tagCount > 0 && (
             <ListRow
-              title={t('backup.restore.tagCount')}
+              title={t('restore.tagCount')}
               value={formatNumber(tagCount)}
               leading={<Icon name="tag-outline" />}
             />
@@ -33,7 +33,7 @@ export function RestoreCountList({ counts }: { counts: RestoreCounts }) {
         </ListGroup>
       )}
       {missingPhotoCount > 0 && (
-        <Notice tone="info" message={t('backup.restore.missingPhotos', { count: missingPhotoCount })} />
+        <Notice tone="info" message={t('restore.missingPhotos', { count: missingPhotoCount })} />
       )}
     </>
   );

@@ -15,25 +15,17 @@ export function RestoreIntro({ onSelectFile }: { onSelectFile: () => void }) {
         <StatusHeading
           icon="backup-restore"
           tone="info"
-          title={t('backup.restore.introTitle')}
-          message={t('backup.restore.introMessage')}
+          title={t('restore.introTitle')}
+          message={t('restore.introMessage')}
         />
         <ListGroup>
-          <ListRow title={t('backup.restore.promises.preview')} leading={<Icon name="eye-outline" />} />
-          <ListRow title={t('backup.restore.promises.add')} leading={<Icon name="image-plus-outline" />} />
-          <ListRow
-            title={t('backup.restore.promises.retain')}
-            leading={<Icon name="shield-check-outline" />}
-          />
+          <ListRow title={t('restore.guarantees.preview')} leading={<Icon name="eye-outline" />} />
+          <ListRow title={t('restore.guarantees.add')} leading={<Icon name="image-plus-outline" />} />
+          <ListRow title={t('restore.guarantees.retain')} leading={<Icon name="shield-check-outline" />} />
         </ListGroup>
       </ScrollContent>
       <ActionBar>
-        <Button
-          isExpanded
-          icon="folder-open-outline"
-          label={t('backup.restore.select')}
-          onPress={onSelectFile}
-        />
+        <Button isExpanded icon="folder-open-outline" label={t('restore.select')} onPress={onSelectFile} />
       </ActionBar>
     </>
   );

@@ -14,7 +14,7 @@ type RestoreProblemProps = { problem: BackupProblem; onRetry: () => void; onSele
 export function RestoreProblem({ problem, onRetry, onSelectFile }: RestoreProblemProps) {
   const { t } = useTranslation();
   const { getProblemValues } = useBackupFormatters();
-  const title = t(`backup.problems.${problem.code}.title`);
+  const title = t(`restore.problems.${problem.code}.title`);
   return (
     <>
       <EmptyState
@@ -22,15 +22,15 @@ export function RestoreProblem({ problem, onRetry, onSelectFile }: RestoreProble
         icon="alert-circle-outline"
         tone="error"
         title={title}
-        message={t(`backup.problems.${problem.code}.message`, getProblemValues(problem))}
+        message={t(`restore.problems.${problem.code}.message`, getProblemValues(problem))}
       >
-        <Badge tone="success" icon="shield-check-outline" label={t('backup.unchanged')} />
+        <Badge tone="success" icon="shield-check-outline" label={t('restore.unchanged')} />
       </EmptyState>
       <ActionBar>
         {RETRYABLE_CODES.includes(problem.code) ? (
           <Button isExpanded icon="refresh" label={t('common.retry')} onPress={onRetry} />
         ) : (
-          <Button isExpanded label={t('backup.restore.selectAnother')} onPress={onSelectFile} />
+          <Button isExpanded label={t('restore.selectAnother')} onPress={onSelectFile} />
         )}
       </ActionBar>
     </>

@@ -58,8 +58,8 @@ export function RestoreReview({ preview, replacedPourIds, onChange, onRestore }:
                 <StatusHeading
                   icon="check"
                   tone="success"
-                  title={t('backup.restore.upToDateTitle')}
-                  message={t('backup.restore.upToDateMessage')}
+                  title={t('restore.upToDateTitle')}
+                  message={t('restore.upToDateMessage')}
                 />
               )}
             </View>
@@ -70,7 +70,7 @@ export function RestoreReview({ preview, replacedPourIds, onChange, onRestore }:
         {hasChanges ? (
           <Button
             isExpanded
-            label={t(replacedCount > 0 ? 'backup.restore.confirmReplace' : 'backup.restore.confirm', {
+            label={t(replacedCount > 0 ? 'restore.confirmReplace' : 'restore.confirm', {
               count: replacedCount,
             })}
             onPress={onRestore}
@@ -90,19 +90,19 @@ function ConflictHeader({
 }: SelectionProps & { conflicts: PourConflict[] }) {
   const { t } = useTranslation();
   return (
-    <Section title={t('backup.conflicts.title', { count: conflicts.length })}>
+    <Section title={t('restore.conflicts.title', { count: conflicts.length })}>
       <AppText variant="secondary" color="onSurfaceVariant">
-        {t('backup.conflicts.hint')}
+        {t('restore.conflicts.hint')}
       </AppText>
       {conflicts.length > 1 && (
         <ChipGroup>
           <Chip
-            label={t('backup.conflicts.keepAll')}
+            label={t('restore.conflicts.keepAll')}
             isSelected={replacedPourIds.size === 0}
             onPress={() => onChange(new Set())}
           />
           <Chip
-            label={t('backup.conflicts.replaceAll')}
+            label={t('restore.conflicts.replaceAll')}
             isSelected={replacedPourIds.size === conflicts.length}
             onPress={() => onChange(new Set(conflicts.map(conflict => conflict.localPour.id)))}
           />

@@ -70,7 +70,7 @@ export function RestoreScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={t('backup.restore.title')} onExit={navigation.goBack} />
+      <ScreenHeader title={t('restore.title')} onExit={navigation.goBack} />
       {renderContent()}
       <TaskExitGuard task={task} />
     </Screen>

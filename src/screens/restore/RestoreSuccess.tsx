@@ -19,17 +19,17 @@ export function RestoreSuccess({ result, addedPours }: { result: RestoreResult; 
         <StatusHeading
           icon="check"
           tone="success"
-          title={t('backup.restore.doneTitle')}
-          message={t('backup.restore.doneMessage')}
+          title={t('restore.doneTitle')}
+          message={t('restore.doneMessage')}
         />
-        {result.hasSettingsError && <Notice tone="error" message={t('backup.restore.settingsFailed')} />}
+        {result.hasSettingsError && <Notice tone="error" message={t('restore.settingsFailed')} />}
         {addedPours.length >= STRIP_COVER_COUNT && (
           <CoverStrip covers={addedPours.slice(-STRIP_COVER_COUNT).map(getCover)} />
         )}
         <RestoreCountList counts={result.counts} />
       </ScrollContent>
       <ActionBar>
-        <Button isExpanded label={t('backup.restore.openGallery')} onPress={() => openGallery()} />
+        <Button isExpanded label={t('restore.openGallery')} onPress={() => openGallery()} />
       </ActionBar>
     </>
   );

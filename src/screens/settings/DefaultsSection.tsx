@@ -37,7 +37,7 @@ export function DefaultsSection() {
     <FormField label={t('settings.defaults')}>
       <ListGroup>
         <ListRow
-          title={t('settings.units')}
+          title={t('surface.unit')}
           leading={<Icon name="ruler" />}
           accessory={
             <LengthUnitControl

@@ -22,21 +22,21 @@ export function LogbookSection() {
       <ListGroup>
         <ListRow
           hasChevron
-          title={t('settings.techniques')}
+          title={t('techniques.title')}
           value={techniques && t('settings.goToCount', { count: getGoToTechniques(techniques).length })}
           leading={<Icon name="water-outline" />}
           onPress={() => navigation.navigate('Techniques')}
         />
         <ListRow
           hasChevron
-          title={t('settings.tags')}
+          title={t('tags.title')}
           value={tags && formatNumber(tags.length)}
           leading={<Icon name="tag-outline" />}
           onPress={() => navigation.navigate('Tags')}
         />
         <ListRow
           hasChevron
-          title={t('settings.backup')}
+          title={t('backup.title')}
           subtitle={backupSummary && [backupSummary.title, backupSummary.changes].filter(Boolean).join(' · ')}
           leading={<Icon name="archive-arrow-up-outline" />}
           onPress={() => navigation.navigate('Backup')}

@@ -14,7 +14,7 @@ export function SharePourScreen({ navigation, route }: RootScreenProps<'SharePou
   const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title={t('share.title')} exitAction="close" onExit={navigation.goBack} />
+      <ScreenHeader title={t('common.share')} exitAction="close" onExit={navigation.goBack} />
       <ShareContent pourId={route.params.pourId} />
     </Screen>
   );

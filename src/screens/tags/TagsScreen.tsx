@@ -24,7 +24,7 @@ export function TagsScreen({ navigation }: RootScreenProps<'Tags'>) {
   }
 
   function renderContent() {
-    if (isError) return <ErrorState title={t('tags.loadFailed')} onRetry={refetch} />;
+    if (isError) return <ErrorState title={t('tags.loadError')} onRetry={refetch} />;
     if (!tags) return <CardListSkeleton />;
     if (tags.length === 0) {
       return <EmptyState icon="tag-outline" title={t('tags.emptyTitle')} message={t('tags.emptyMessage')} />;

@@ -19,7 +19,7 @@ export function TechniquesScreen({ navigation }: RootScreenProps<'Techniques'>) 
   const [action, setAction] = useState<TechniqueAction | null>(null);
 
   function renderContent() {
-    if (isError) return <ErrorState title={t('techniques.loadFailed')} onRetry={refetch} />;
+    if (isError) return <ErrorState title={t('techniques.loadError')} onRetry={refetch} />;
     if (!techniques) return <ListSkeleton rowCount={8} style={styles.skeleton} />;
     return (
       <>

@@ -20,7 +20,7 @@ export function WizardFooter({ isStepValid, isSaving, onBack, onNext, onSave, ch
     <ActionBar notice={children}>
       <Button variant="neutral" label={t('common.back')} isDisabled={isSaving} onPress={onBack} />
       {onNext ? (
-        <Button isExpanded label={t('wizard.next')} isDisabled={!isStepValid || isSaving} onPress={onNext} />
+        <Button isExpanded label={t('common.next')} isDisabled={!isStepValid || isSaving} onPress={onNext} />
       ) : (
         <Button
           isExpanded

@@ -49,7 +49,7 @@ export function PaintPicker({ recipe, onClosed }: { recipe: Recipe; onClosed: ()
   }
 
   function renderResults() {
-    if (isError) return <ErrorState title={t('recipe.picker.loadError')} onRetry={refetch} />;
+    if (isError) return <ErrorState title={t('paints.loadError')} onRetry={refetch} />;
     if (!paints) return <CardListSkeleton />;
     return (
       <PaintPickerList
@@ -67,8 +67,8 @@ export function PaintPicker({ recipe, onClosed }: { recipe: Recipe; onClosed: ()
       controller={controller}
       title={t('recipe.addPaint')}
       searchFieldProps={{
-        label: t('recipe.picker.search'),
-        placeholder: t('recipe.picker.searchPlaceholder'),
+        label: t('paints.search'),
+        placeholder: t('paints.searchPlaceholder'),
         value: searchText,
         onChangeText: setSearchText,
       }}

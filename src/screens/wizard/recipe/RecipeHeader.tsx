@@ -35,7 +35,7 @@ export function RecipeHeader({ recipe, onOpenSheet }: { recipe: Recipe; onOpenSh
 
   return (
     <View style={styles.header}>
-      <TitleRow title={t('recipe.title')}>
+      <TitleRow title={t('wizard.steps.recipe')}>
         <Button
           label={t('recipe.addPaint')}
           icon="plus"

@@ -44,14 +44,14 @@ export function TechniqueOptions({ techniques, selectedId, onSelect }: Technique
 
   return (
     <View style={styles.sections}>
-      <FormField label={t('wizard.technique.goTo')}>
+      <FormField label={t('techniques.goToSection')}>
         <GoToTiles techniques={goToTechniques} selectedId={selectedId} onSelect={onSelect} />
       </FormField>
       <FormField label={t('wizard.technique.curated')}>
         <ListGroup>{curatedTechniques.map(renderRow)}</ListGroup>
       </FormField>
       {customTechniques.length > 0 && (
-        <FormField label={t('wizard.technique.custom')}>
+        <FormField label={t('techniques.customSection')}>
           <ListGroup>{customTechniques.map(renderRow)}</ListGroup>
         </FormField>
       )}

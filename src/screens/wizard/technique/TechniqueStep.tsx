@@ -36,7 +36,7 @@ export function TechniqueStep({ techniqueId }: { techniqueId: string | null }) {
   }
 
   function renderOptions() {
-    if (isError) return <ErrorState title={t('techniques.loadFailed')} onRetry={refetch} />;
+    if (isError) return <ErrorState title={t('techniques.loadError')} onRetry={refetch} />;
     if (!techniques) return <ListSkeleton rowCount={8} />;
     return <TechniqueOptions techniques={techniques} selectedId={techniqueId} onSelect={selectTechnique} />;
   }
