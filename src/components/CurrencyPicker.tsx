@@ -6,7 +6,7 @@ import { useAppTheme } from '../theme/theme';
 import { typography } from '../theme/typography';
 import { CURRENCIES } from '../utils/currencies';
 
-const ITEMS = CURRENCIES.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+const CURRENCY_ITEMS = CURRENCIES.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
 const NO_PLACEHOLDER = {};
 
 type CurrencyPickerProps = {
@@ -34,7 +34,7 @@ export function CurrencyPicker({ currencyCode, onChange, children }: CurrencyPic
       <View aria-hidden>{children}</View>
       <PickerSelect
         fixAndroidTouchableBug
-        items={ITEMS}
+        items={CURRENCY_ITEMS}
         placeholder={NO_PLACEHOLDER}
         value={currencyCode}
         onValueChange={handleValueChange}

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ToastStateContext } from './ToastProvider';
 
-// Clears the tab bar and an ActionBar.
+// Exceeds the height of the tab bar or an ActionBar.
 const DEFAULT_BOTTOM_OFFSET = 88;
 
 /** A native modal covers the root view, so each modal renders a host. The last one mounted displays the toast. */

@@ -57,7 +57,7 @@ export const backup = {
     },
     shared: { title: 'Backup shared', message: 'Use that file to restore your logbook on any device.' },
     save: 'Save backup',
-    confirmArrival: 'Yes, it arrived',
+    confirmShare: 'Yes, it arrived',
     fileDetails: '{{size}} · Includes any buyer details',
     missingPhotos_one:
       '{{count, number}} photo is no longer on this device, so its pour was backed up without it.',

@@ -43,7 +43,7 @@ export function BackupOverview({
         )}
         <SpreadsheetSection />
       </ScrollContent>
-      <ActionBar notice={problem && <ProblemNotice problem={problem} />}>
+      <ActionBar header={problem && <ProblemNotice problem={problem} />}>
         <Button isExpanded icon="archive-arrow-up-outline" label={t('backup.create')} onPress={onCreate} />
       </ActionBar>
     </>

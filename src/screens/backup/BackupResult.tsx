@@ -24,8 +24,7 @@ const STATUS_ICONS = {
 export function BackupResult({ backup, onDone }: { backup: CreatedBackup; onDone: () => void }) {
   const { t } = useTranslation();
   const { formatByteCount } = useBackupFormatters();
-  const { status, activeMethod, hasError, saveBackup, shareBackup, confirmArrival } =
-    useBackupDelivery(backup);
+  const { status, activeMethod, hasError, saveBackup, shareBackup, confirmShare } = useBackupDelivery(backup);
   const isDelivered = status === 'saved' || status === 'shared';
   return (
     <>
@@ -40,8 +39,8 @@ export function BackupResult({ backup, onDone }: { backup: CreatedBackup; onDone
           <Button
             variant="tonal"
             icon="check"
-            label={t('backup.result.confirmArrival')}
-            onPress={confirmArrival}
+            label={t('backup.result.confirmShare')}
+            onPress={confirmShare}
           />
         )}
         {backup.missingPhotoCount > 0 && (
@@ -64,7 +63,7 @@ export function BackupResult({ backup, onDone }: { backup: CreatedBackup; onDone
           <Button isExpanded label={t('common.done')} onPress={onDone} />
         </ActionBar>
       ) : (
-        <ActionBar notice={hasError && <Notice tone="error" message={t('backup.deliveryFailed')} />}>
+        <ActionBar header={hasError && <Notice tone="error" message={t('backup.deliveryFailed')} />}>
           <Button
             variant="neutral"
             icon="export-variant"

@@ -40,6 +40,6 @@ export function useBackupDelivery(backup: CreatedBackup) {
     hasError: error !== null,
     saveBackup: () => runAction(() => deliverFile('save')),
     shareBackup: () => runAction(() => deliverFile('share')),
-    confirmArrival: () => confirmDelivery('shared'),
+    confirmShare: () => confirmDelivery('shared'),
   };
 }

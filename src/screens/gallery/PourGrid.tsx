@@ -46,7 +46,7 @@ export function PourGrid({ query, selectedPourId }: PourGridProps) {
     [openPour],
   );
 
-  // The same fault has usually failed the result count and the detail pane too.
+  // Invalidates every Logbook query, because countPours and getPour usually fail with the same error.
   function refetchQueries() {
     dispatch(logbookApi.util.invalidateTags(['Logbook']));
   }

@@ -35,15 +35,15 @@ function MixingGuide({ session }: { session: MixingSession }) {
   const dispatch = useAppDispatch();
   const openRepeatWizard = useRepeatWizard();
 
-  const { values, stepIndex } = session;
+  const { values: repeatValues, stepIndex } = session;
   const { steps, estimate } = useMemo(
-    () => createMixingPlan(values.recipe, session.estimate),
-    [values.recipe, session.estimate],
+    () => createMixingPlan(repeatValues.recipe, session.estimate),
+    [repeatValues.recipe, session.estimate],
   );
   const step = steps[stepIndex];
   if (!step) throw new RangeError(`No mixing step: stepIndex=${stepIndex}, stepCount=${steps.length}`);
   const nextStep = steps[stepIndex + 1];
-  const size = formatSize(values.surface);
+  const size = formatSize(repeatValues.surface);
 
   const selectStep = (index: number) => dispatch(setMixingStep(index));
   const goBack = () => (stepIndex > 0 ? selectStep(stepIndex - 1) : navigation.goBack());
@@ -53,7 +53,9 @@ function MixingGuide({ session }: { session: MixingSession }) {
   return (
     <>
       <StepHeader
-        title={size ? t('repeat.guide.titleWithSize', { title: values.title, size }) : values.title}
+        title={
+          size ? t('repeat.guide.titleWithSize', { title: repeatValues.title, size }) : repeatValues.title
+        }
         subtitle={formatStepPosition(t, step, steps)}
         onClose={navigation.goBack}
       />
@@ -71,7 +73,11 @@ function MixingGuide({ session }: { session: MixingSession }) {
             onPress={() => selectStep(stepIndex + 1)}
           />
         ) : (
-          <Button isExpanded label={t('repeat.guide.finish')} onPress={() => openRepeatWizard(values)} />
+          <Button
+            isExpanded
+            label={t('repeat.guide.finish')}
+            onPress={() => openRepeatWizard(repeatValues)}
+          />
         )}
       </ActionBar>
       <MixingExitGuard hasProgress={hasMixingProgress(session)} />

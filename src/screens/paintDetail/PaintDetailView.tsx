@@ -12,7 +12,8 @@ import { CONTROL_HEIGHT, radii, spacing } from '../../theme/layout';
 import type { PaintAction } from './PaintActionModal';
 import { PaintOverview } from './PaintOverview';
 import { PaintPourGrid } from './PaintPourGrid';
-import { SWATCH_BANNER_HEIGHT, SwatchBanner, SwatchBar, SwatchCard } from './SwatchHeader';
+import { SWATCH_BANNER_HEIGHT, SwatchBanner, SwatchBar } from './SwatchBanner';
+import { SwatchCard } from './SwatchCard';
 
 type PaintDetailViewProps = {
   /** Must also be the `key` of the view. */

@@ -15,8 +15,9 @@ import { useRepeatWizard } from '../../navigation/useRepeatWizard';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { startMixing } from '../../store/mixingSlice';
 import { selectSettings } from '../../store/settingsSlice';
+import { MultiplierField } from './MultiplierField';
 import { ScalePreview } from './ScalePreview';
-import { MultiplierField, SizeFields } from './TargetFields';
+import { SizeFields } from './SizeFields';
 import { TotalsList } from './TotalsList';
 import { useRepeatTarget } from './useRepeatTarget';
 
@@ -31,7 +32,7 @@ export function RepeatForm({ pour, repeatTitle }: { pour: Pour; repeatTitle: str
   const { attemptGroupId, techniqueId, tags } = pour;
   const { surface, scaleFactor } = target;
   const recipe = scaleRecipe(pour.recipe, scaleFactor ?? 1);
-  const values = { attemptGroupId, title: repeatTitle, techniqueId, recipe, surface, tags };
+  const repeatValues = { attemptGroupId, title: repeatTitle, techniqueId, recipe, surface, tags };
   const estimate = estimatePaint(surface, coverageRate);
   const oversizedLine = findOversizedLine(recipe);
   const isInvalid = scaleFactor === null || oversizedLine !== undefined;
@@ -39,7 +40,7 @@ export function RepeatForm({ pour, repeatTitle }: { pour: Pour; repeatTitle: str
 
   function openMixingGuide() {
     Keyboard.dismiss();
-    dispatch(startMixing({ values, estimate }));
+    dispatch(startMixing({ values: repeatValues, estimate }));
     navigation.navigate('MixingGuide');
   }
 
@@ -59,13 +60,13 @@ export function RepeatForm({ pour, repeatTitle }: { pour: Pour; repeatTitle: str
           <TotalsList plan={createMixingPlan(recipe, estimate)} sourceRecipe={pour.recipe} />
         )}
       </ScrollContent>
-      <ActionBar notice={oversizedLine && <OversizedLineNotice line={oversizedLine} />}>
+      <ActionBar header={oversizedLine && <OversizedLineNotice line={oversizedLine} />}>
         <Button
           label={t('repeat.logNow')}
           variant={hasRecipe ? 'neutral' : 'primary'}
           isExpanded={!hasRecipe}
           isDisabled={isInvalid}
-          onPress={() => openRepeatWizard(values)}
+          onPress={() => openRepeatWizard(repeatValues)}
         />
         {hasRecipe && (
           <Button

@@ -26,7 +26,13 @@ export function DetailHeader({ pour, isPane, isSolid, onOpenMenu }: DetailHeader
   const variant = isSolid ? 'neutral' : 'overlay';
 
   return (
-    <View style={[styles.header, !isSolid && styles.passThrough, { paddingTop: insets.top + spacing.small }]}>
+    <View
+      style={[
+        styles.header,
+        !isSolid && styles.transparentHeader,
+        { paddingTop: insets.top + spacing.small },
+      ]}
+    >
       {isSolid ? (
         <Animated.View
           entering={FadeIn.duration(MOTION_DURATION_MS)}
@@ -81,7 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.small,
   },
-  passThrough: { pointerEvents: 'box-none' },
+  transparentHeader: { pointerEvents: 'box-none' },
   background: { position: 'absolute', inset: 0, borderBottomWidth: 1 },
   title: { flex: 1, pointerEvents: 'none' },
 });

@@ -10,20 +10,20 @@ import { PriceField } from './PriceField';
 
 type SaleFieldsProps = {
   input: SaleInput;
-  context: SaleContext;
+  saleContext: SaleContext;
   /** An empty required field is an error only after the first submission. */
   isSubmitted: boolean;
   onChange: (changes: Partial<SaleInput>) => void;
 };
 
-export function SaleFields({ input, context, isSubmitted, onChange }: SaleFieldsProps) {
+export function SaleFields({ input, saleContext, isSubmitted, onChange }: SaleFieldsProps) {
   const { t } = useTranslation();
   const { formatDate, formatTextError } = useFormatters();
   const contactRef = useRef<TextInput>(null);
   const priceRef = useRef<TextInput>(null);
-  const { pourDate } = context.pour;
+  const { pourDate } = saleContext.pour;
   const buyerNameRule = { ...TEXT_RULES.buyerName, isRequired: isSubmitted };
-  const dateErrorCode = validateSaleDate(input.soldOn, context);
+  const dateErrorCode = validateSaleDate(input.soldOn, saleContext);
 
   return (
     <>
@@ -63,7 +63,7 @@ export function SaleFields({ input, context, isSubmitted, onChange }: SaleFields
         label={t('sale.date')}
         date={input.soldOn}
         minDate={pourDate}
-        maxDate={getMaxSaleDate(context)}
+        maxDate={getMaxSaleDate(saleContext)}
         errorMessage={
           dateErrorCode
             ? t(`sale.dateErrors.${dateErrorCode}`, { pourDate: formatDate(pourDate) })

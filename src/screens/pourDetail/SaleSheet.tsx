@@ -25,8 +25,8 @@ export function SaleSheet({ pour, onClosed }: { pour: Pour; onClosed: () => void
   const controller = useModalController(onClosed);
   const { isRunning, error, runAction } = useAsyncAction();
   const [saveSale] = useSaveSaleMutation();
-  const context = { pour, currentDate: useCurrentDate(), locale };
-  const [initialInput] = useState(() => createSaleInput(context, defaultCurrency));
+  const saleContext = { pour, currentDate: useCurrentDate(), locale };
+  const [initialInput] = useState(() => createSaleInput(saleContext, defaultCurrency));
   const [input, setInput] = useState(initialInput);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
@@ -34,7 +34,7 @@ export function SaleSheet({ pour, onClosed }: { pour: Pour; onClosed: () => void
     // The keyboard can cover the field that has an error.
     Keyboard.dismiss();
     setIsSubmitted(true);
-    const sale = parseSaleInput(input, context);
+    const sale = parseSaleInput(input, saleContext);
     if (!sale) return;
     await saveSale({ pourId: pour.id, sale }).unwrap();
     haptics.playSuccess();
@@ -57,7 +57,7 @@ export function SaleSheet({ pour, onClosed }: { pour: Pour; onClosed: () => void
     >
       <SaleFields
         input={input}
-        context={context}
+        saleContext={saleContext}
         isSubmitted={isSubmitted}
         onChange={changes => setInput(currentInput => ({ ...currentInput, ...changes }))}
       />

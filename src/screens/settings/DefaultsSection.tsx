@@ -27,7 +27,7 @@ export function DefaultsSection() {
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const { defaultUnit, defaultCurrency, appearance, coverageRate } = useAppSelector(selectSettings);
-  const [openSheet, setOpenSheet] = useState<'appearance' | 'coverage' | null>(null);
+  const [activeSheet, setActiveSheet] = useState<'appearance' | 'coverage' | null>(null);
 
   function saveSettings(changes: Partial<Settings>, failureMessage: string) {
     dispatch(updateSettings(changes)).catch(error => showError(formatWriteError(error, failureMessage)));
@@ -62,7 +62,7 @@ export function DefaultsSection() {
           title={t('settings.appearance')}
           value={t(`settings.appearances.${appearance}`)}
           leading={<Icon name="theme-light-dark" />}
-          onPress={() => setOpenSheet('appearance')}
+          onPress={() => setActiveSheet('appearance')}
         />
         <ListRow
           hasChevron
@@ -71,10 +71,10 @@ export function DefaultsSection() {
             value: formatNumber(toCoverageInput(coverageRate, defaultUnit)),
           })}
           leading={<Icon name="cup-water" />}
-          onPress={() => setOpenSheet('coverage')}
+          onPress={() => setActiveSheet('coverage')}
         />
       </ListGroup>
-      {openSheet === 'appearance' && (
+      {activeSheet === 'appearance' && (
         <MenuSheet
           title={t('settings.appearance')}
           items={APPEARANCES.map(option => ({
@@ -83,10 +83,10 @@ export function DefaultsSection() {
             isChecked: option === appearance,
             onSelect: () => saveSettings({ appearance: option }, t('settings.saveFailed.appearance')),
           }))}
-          onClosed={() => setOpenSheet(null)}
+          onClosed={() => setActiveSheet(null)}
         />
       )}
-      {openSheet === 'coverage' && <CoverageSheet onClosed={() => setOpenSheet(null)} />}
+      {activeSheet === 'coverage' && <CoverageSheet onClosed={() => setActiveSheet(null)} />}
     </FormField>
   );
 }

@@ -15,7 +15,12 @@ import { CardText } from './CardText';
 const MIN_ASPECT_RATIO = 1 / 2;
 const MAX_ASPECT_RATIO = 2;
 
-type ShareCardProps = { pour: PourDetail; hasRecipe: boolean; onPhotoSettled: () => void; ref: Ref<View> };
+type ShareCardProps = {
+  pour: PourDetail;
+  isRecipeIncluded: boolean;
+  onPhotoLoadEnd: () => void;
+  ref: Ref<View>;
+};
 
 /** Retains the proportions of `photo`, so that the painting is not cropped. */
 function getAspectRatio(photo: Photo | undefined): number {
@@ -24,7 +29,7 @@ function getAspectRatio(photo: Photo | undefined): number {
 }
 
 /** The view that is captured. It is always light, and opaque to its corners because JPEG has no transparency. */
-export function ShareCard({ pour, hasRecipe, onPhotoSettled, ref }: ShareCardProps) {
+export function ShareCard({ pour, isRecipeIncluded, onPhotoLoadEnd, ref }: ShareCardProps) {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
   const { surface } = pour;
@@ -35,7 +40,7 @@ export function ShareCard({ pour, hasRecipe, onPhotoSettled, ref }: ShareCardPro
         <PourCover
           variant="full"
           cover={getCover(pour)}
-          onSettled={onPhotoSettled}
+          onLoadEnd={onPhotoLoadEnd}
           style={[styles.photo, { aspectRatio: getAspectRatio(pour.photos[0]) }]}
         />
         <View style={styles.content}>
@@ -45,7 +50,7 @@ export function ShareCard({ pour, hasRecipe, onPhotoSettled, ref }: ShareCardPro
               {[pour.techniqueName, surfaceName, formatSize(surface)].filter(Boolean).join(' · ')}
             </CardText>
           </View>
-          {hasRecipe && <CardRecipe recipe={pour.recipe} />}
+          {isRecipeIncluded && <CardRecipe recipe={pour.recipe} />}
           <View style={styles.footer}>
             <Icon name="water" size={14} color="primary" />
             <CardText variant="caption" color="onSurfaceVariant">

@@ -14,27 +14,27 @@ import type { ShareAnchor } from '../../services/sharing';
 import { MOTION_DURATION_MS, shadows, spacing } from '../../theme/layout';
 import { ShareCard } from './ShareCard';
 
-/** A photo reports that it has settled when its fade-in starts, so readiness follows after that transition. */
+/** A photo calls onLoadEnd when its fade-in starts, so readiness follows after that transition. */
 function usePhotoReadiness(hasPhoto: boolean) {
-  const [isSettled, setIsSettled] = useState(false);
+  const [hasLoadEnded, setHasLoadEnded] = useState(false);
   const [isOpaque, setIsOpaque] = useState(false);
 
   useEffect(() => {
-    if (!isSettled) return;
+    if (!hasLoadEnded) return;
     const timeout = setTimeout(() => setIsOpaque(true), 2 * MOTION_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [isSettled]);
+  }, [hasLoadEnded]);
 
-  return { isReady: isOpaque || !hasPhoto, handlePhotoSettled: () => setIsSettled(true) };
+  return { isReady: isOpaque || !hasPhoto, handlePhotoLoadEnd: () => setHasLoadEnded(true) };
 }
 
 export function SharePreview({ pour }: { pour: PourDetail }) {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const { isRunning, error, runAction } = useAsyncAction();
-  const { isReady, handlePhotoSettled } = usePhotoReadiness(pour.photos.length > 0);
+  const { isReady, handlePhotoLoadEnd } = usePhotoReadiness(pour.photos.length > 0);
   const canIncludeRecipe = pour.recipe.lines.length > 0;
-  const [hasRecipe, setHasRecipe] = useState(canIncludeRecipe);
+  const [isRecipeIncluded, setIsRecipeIncluded] = useState(canIncludeRecipe);
   const cardRef = useRef<View>(null);
   const buttonRef = useRef<View>(null);
 
@@ -54,19 +54,24 @@ export function SharePreview({ pour }: { pour: PourDetail }) {
     <>
       <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.frame}>
-          <ShareCard ref={cardRef} pour={pour} hasRecipe={hasRecipe} onPhotoSettled={handlePhotoSettled} />
+          <ShareCard
+            ref={cardRef}
+            pour={pour}
+            isRecipeIncluded={isRecipeIncluded}
+            onPhotoLoadEnd={handlePhotoLoadEnd}
+          />
         </View>
       </ScrollContent>
       <ActionBar
-        notice={
+        header={
           <>
             {canIncludeRecipe && (
               <View style={styles.switchRow}>
                 <SwitchRow
                   title={t('share.includeRecipe')}
                   subtitle={t('share.privacyHint')}
-                  isOn={hasRecipe}
-                  onChange={setHasRecipe}
+                  isOn={isRecipeIncluded}
+                  onChange={setIsRecipeIncluded}
                 />
               </View>
             )}

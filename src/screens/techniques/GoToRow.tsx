@@ -11,7 +11,7 @@ type GoToRowProps = {
   technique: TechniqueSummary;
   isFirst: boolean;
   isLast: boolean;
-  isDragged: boolean;
+  isDragging: boolean;
   onDragStart: () => void;
   onMove: (offset: MoveOffset) => void;
   onOpenMenu: () => void;
@@ -22,7 +22,7 @@ export function GoToRow({
   technique,
   isFirst,
   isLast,
-  isDragged,
+  isDragging,
   onDragStart,
   onMove,
   onOpenMenu,
@@ -30,7 +30,7 @@ export function GoToRow({
 }: GoToRowProps) {
   const reorderActions = useReorderActions(onMove);
   return (
-    <CardSegment isFirst={isFirst || isDragged} isLast={isLast || isDragged}>
+    <CardSegment isFirst={isFirst || isDragging} isLast={isLast || isDragging}>
       <TechniqueRow
         technique={technique}
         trailing={<Icon name="drag-horizontal-variant" />}

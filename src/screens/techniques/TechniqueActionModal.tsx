@@ -55,40 +55,41 @@ export function TechniqueActionModal({ action, techniques, onChange }: Technique
     );
   }
   const { kind, technique } = action;
-  if (kind === 'menu') {
-    return (
-      <TechniqueMenuSheet
-        technique={technique}
-        techniques={techniques}
-        onRename={() => onChange({ kind: 'rename', technique })}
-        onDelete={() => onChange({ kind: 'delete', technique })}
-        onClosed={clearAction}
-      />
-    );
+  switch (kind) {
+    case 'menu':
+      return (
+        <TechniqueMenuSheet
+          technique={technique}
+          techniques={techniques}
+          onRename={() => onChange({ kind: 'rename', technique })}
+          onDelete={() => onChange({ kind: 'delete', technique })}
+          onClosed={clearAction}
+        />
+      );
+    case 'rename':
+      return (
+        <NameSheet
+          title={t('techniques.renameTitle')}
+          rule={TEXT_RULES.techniqueName}
+          initialName={technique.name}
+          submitLabel={t('common.save')}
+          onSubmit={name => submitChangedName(technique.id, name)}
+          onClosed={clearAction}
+        />
+      );
+    case 'delete':
+      if (technique.pourCount > 0) {
+        return <ReassignSheet technique={technique} techniques={techniques} onClosed={clearAction} />;
+      }
+      return (
+        <ConfirmDialog
+          isDestructive
+          title={t('techniques.deleteTitle')}
+          message={t('techniques.deleteMessage', { name: technique.name })}
+          confirmLabel={t('common.delete')}
+          runWrite={() => deleteTechnique({ id: technique.id, replacementId: null }).unwrap()}
+          onClosed={clearAction}
+        />
+      );
   }
-  if (kind === 'rename') {
-    return (
-      <NameSheet
-        title={t('techniques.renameTitle')}
-        rule={TEXT_RULES.techniqueName}
-        initialName={technique.name}
-        submitLabel={t('common.save')}
-        onSubmit={name => submitChangedName(technique.id, name)}
-        onClosed={clearAction}
-      />
-    );
-  }
-  if (technique.pourCount > 0) {
-    return <ReassignSheet technique={technique} techniques={techniques} onClosed={clearAction} />;
-  }
-  return (
-    <ConfirmDialog
-      isDestructive
-      title={t('techniques.deleteTitle')}
-      message={t('techniques.deleteMessage', { name: technique.name })}
-      confirmLabel={t('common.delete')}
-      runWrite={() => deleteTechnique({ id: technique.id, replacementId: null }).unwrap()}
-      onClosed={clearAction}
-    />
-  );
 }

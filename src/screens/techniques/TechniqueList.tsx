@@ -58,7 +58,7 @@ export function TechniqueList({ techniques, onOpenMenu }: TechniqueListProps) {
           technique={item}
           isFirst={item === goToTechniques[0]}
           isLast={item === goToTechniques.at(-1)}
-          isDragged={isActive}
+          isDragging={isActive}
           onDragStart={drag}
           onMove={offset => moveGoTo(item.id, offset)}
           onOpenMenu={() => onOpenMenu(item)}

@@ -22,7 +22,7 @@ import { useWizardExit } from './useWizardExit';
 import { WizardFooter } from './WizardFooter';
 import { WizardHeader } from './WizardHeader';
 
-// Clears the footer's buttons and a StepHint.
+// Exceeds the height of WizardFooter with a StepHint.
 const TOAST_BOTTOM_OFFSET = 116;
 
 export function PourWizardScreen() {
@@ -38,7 +38,7 @@ function PourWizard({ session }: { session: DraftSession }) {
   const hasAccess = useAppSelector(selectHasAccess);
   const photoImport = usePhotoImport();
   const { isRunning: isSaving, error: saveError, runAction } = useAsyncAction();
-  const exit = useWizardExit(session, { isImporting: photoImport.isImporting, isSaving });
+  const wizardExit = useWizardExit(session, { isImporting: photoImport.isImporting, isSaving });
 
   const errors = validateDraft(session, useCurrentDate(), locale.decimalSeparator);
   const invalidSteps = getInvalidSteps(errors);
@@ -65,7 +65,7 @@ function PourWizard({ session }: { session: DraftSession }) {
     haptics.playSuccess();
     // Without access, the paywall replaces every route as soon as the draft closes.
     if (!hasAccess) showSuccess(t('wizard.saved'));
-    exit.exitWizard('saved');
+    wizardExit.exitWizard('saved');
   }
 
   const openPreviousStep = previousStep && (() => openStep(previousStep));
@@ -78,7 +78,7 @@ function PourWizard({ session }: { session: DraftSession }) {
         mode={session.mode}
         step={session.step}
         hasSaveButton={hasRequiredValues && nextStep !== null}
-        onClose={exit.requestExit}
+        onClose={wizardExit.requestExit}
         {...saveProps}
       />
       <StepContent
@@ -89,7 +89,7 @@ function PourWizard({ session }: { session: DraftSession }) {
         onOpenStep={openStep}
       />
       <WizardFooter
-        onBack={openPreviousStep ?? exit.requestExit}
+        onBack={openPreviousStep ?? wizardExit.requestExit}
         onNext={nextStep && (() => openStep(nextStep))}
         {...saveProps}
       >
@@ -98,15 +98,15 @@ function PourWizard({ session }: { session: DraftSession }) {
         <StepHint step={session.step} errors={errors} />
       </WizardFooter>
       <ToastHost bottomOffset={TOAST_BOTTOM_OFFSET} />
-      {exit.isDiscardDialogOpen && (
+      {wizardExit.isDiscardDialogOpen && (
         <ConfirmDialog
           isDestructive
           title={t('wizard.discard.title')}
           message={t(`wizard.discard.messages.${session.mode}`)}
           cancelLabel={t('common.keepEditing')}
           confirmLabel={t('common.discard')}
-          onConfirmed={() => exit.exitWizard('discarded')}
-          onClosed={exit.closeDiscardDialog}
+          onConfirmed={() => wizardExit.exitWizard('discarded')}
+          onClosed={wizardExit.closeDiscardDialog}
         />
       )}
     </Screen>

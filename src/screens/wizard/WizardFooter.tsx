@@ -17,7 +17,7 @@ type WizardFooterProps = {
 export function WizardFooter({ isStepValid, isSaving, onBack, onNext, onSave, children }: WizardFooterProps) {
   const { t } = useTranslation();
   return (
-    <ActionBar notice={children}>
+    <ActionBar header={children}>
       <Button variant="neutral" label={t('common.back')} isDisabled={isSaving} onPress={onBack} />
       {onNext ? (
         <Button isExpanded label={t('common.next')} isDisabled={!isStepValid || isSaving} onPress={onNext} />

@@ -28,7 +28,7 @@ export function useWizardExit(session: DraftSession, { isImporting, isSaving }: 
 
   useBeforeRemove(!isGuarded && outcome !== 'saved', () => dispatch(discardDraft()));
 
-  const leaveWizard = useEffectEvent(() => {
+  const navigateAfterExit = useEffectEvent(() => {
     const isAboveDetail = navigation.getState().routes.at(-2)?.name === 'PourDetail';
     const isReturningToPour = session.mode === 'edit' && isAboveDetail;
     navigation.goBack();
@@ -37,7 +37,7 @@ export function useWizardExit(session: DraftSession, { isImporting, isSaving }: 
 
   // usePreventRemove blocks all navigation until a render has disabled it.
   useEffect(() => {
-    if (outcome) leaveWizard();
+    if (outcome) navigateAfterExit();
   }, [outcome]);
 
   return {

@@ -30,7 +30,7 @@ export function DraggableRecipeList({ recipe, header, onOpenSheet }: DraggableRe
 
   const renderBlock = useCallback(
     ({ item, drag, isActive }: RenderItemParams<PositionedBlock>) => (
-      <RecipeBlockCard block={item} isDragged={isActive} onDrag={drag} onOpenSheet={onOpenSheet} />
+      <RecipeBlockCard block={item} isDragging={isActive} onDragStart={drag} onOpenSheet={onOpenSheet} />
     ),
     [onOpenSheet],
   );

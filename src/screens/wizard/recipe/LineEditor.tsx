@@ -70,7 +70,7 @@ export function LineEditor({ recipe, line, onOpenSheet, onClosed }: LineEditorPr
     if (!canAppendLines(recipe, 1)) return showLineLimit();
     const copiedLine = copyPaintLine(editedLine, idGenerator.createId());
     const hasMixChoice = getMixesAvailableForPaint(recipe, editedLine.paint.id).length > 0;
-    submitLine(() => onOpenSheet({ type: hasMixChoice ? 'mixMenu' : 'mixEditor', copiedLine }));
+    submitLine(() => onOpenSheet({ kind: hasMixChoice ? 'mixMenu' : 'mixEditor', copiedLine }));
   }
 
   function deleteLine() {

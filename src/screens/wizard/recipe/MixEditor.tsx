@@ -84,8 +84,8 @@ export function MixEditor(props: MixEditorProps) {
     controller.closeModal();
   }
 
-  function dissolveMix(dissolvedMix: Mix) {
-    editRecipe(current => unlinkMix(current, dissolvedMix));
+  function submitUnlink(linkedMix: Mix) {
+    editRecipe(current => unlinkMix(current, linkedMix));
     controller.closeModal();
   }
 
@@ -111,7 +111,7 @@ export function MixEditor(props: MixEditorProps) {
                 label={t('recipe.mix.unlink')}
                 icon="link-variant-off"
                 variant="neutral"
-                onPress={() => dissolveMix(mix)}
+                onPress={() => submitUnlink(mix)}
               />
             )}
             <Button isExpanded label={t(mix ? 'common.done' : 'recipe.mix.link')} onPress={submitMix} />

@@ -26,7 +26,7 @@ export function MixMenu({ recipe, copiedLine, onOpenSheet, onClosed }: MixMenuPr
   const newMixItem: MenuItem = {
     label: t('recipe.mix.newMix'),
     icon: 'plus',
-    onSelect: () => onOpenSheet({ type: 'mixEditor', copiedLine }),
+    onSelect: () => onOpenSheet({ kind: 'mixEditor', copiedLine }),
   };
   return (
     <MenuSheet title={t('recipe.line.alsoUseInMix')} items={[...mixItems, newMixItem]} onClosed={onClosed} />

@@ -8,22 +8,22 @@ type MoveButtonProps = {
   id: string;
   name: string;
   color?: ColorName;
-  onDrag?: () => void;
+  onDragStart?: () => void;
   onOpenSheet: OpenRecipeSheet;
 };
 
-/** A press opens the move menu of the line or mix with `id`. With `onDrag`, it is also a drag handle. */
-export function MoveButton({ id, name, color, onDrag, onOpenSheet }: MoveButtonProps) {
+/** A press opens the move menu of the line or mix with `id`. With `onDragStart`, it is also a drag handle. */
+export function MoveButton({ id, name, color, onDragStart, onOpenSheet }: MoveButtonProps) {
   const { t } = useTranslation();
   return (
     <IconButton
-      icon={onDrag ? 'drag-horizontal-variant' : 'dots-horizontal'}
+      icon={onDragStart ? 'drag-horizontal-variant' : 'dots-horizontal'}
       label={t('recipe.move', { name })}
       variant="plain"
       color={color}
       delayLongPress={DRAG_DELAY_MS}
-      onLongPress={onDrag}
-      onPress={() => onOpenSheet({ type: 'moveMenu', id, name })}
+      onLongPress={onDragStart}
+      onPress={() => onOpenSheet({ kind: 'moveMenu', id, name })}
     />
   );
 }

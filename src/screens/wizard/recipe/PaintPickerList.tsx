@@ -15,7 +15,7 @@ import { getRecipePaintKeys } from '../../../models/recipeEditing';
 import { spacing } from '../../../theme/layout';
 import { AddStatus } from './AddStatus';
 
-type PaintRowProps = { paint: Paint; isAdded: boolean; onAdd: (paint: Paint) => void };
+type PaintOptionRowProps = { paint: Paint; isAdded: boolean; onAdd: (paint: Paint) => void };
 
 type PaintPickerListProps = {
   recipe: Recipe;
@@ -25,7 +25,7 @@ type PaintPickerListProps = {
   onCreate: () => void;
 };
 
-const PaintRow = memo(function PaintRow({ paint, isAdded, onAdd }: PaintRowProps) {
+const PaintOptionRow = memo(function PaintOptionRow({ paint, isAdded, onAdd }: PaintOptionRowProps) {
   const { t } = useTranslation();
   const { showError } = useToast();
 
@@ -69,7 +69,7 @@ export function PaintPickerList({ recipe, paints, searchText, onAdd, onCreate }:
       items={matchingPaints}
       getKey={paint => paint.id}
       renderRow={paint => (
-        <PaintRow paint={paint} isAdded={addedPaintKeys.has(getPaintKey(paint))} onAdd={onAdd} />
+        <PaintOptionRow paint={paint} isAdded={addedPaintKeys.has(getPaintKey(paint))} onAdd={onAdd} />
       )}
       header={
         <View style={styles.header}>

@@ -25,11 +25,11 @@ export function RecipeHeader({ recipe, onOpenSheet }: { recipe: Recipe; onOpenSh
 
   function openNewLine(kind: NonPaintKind) {
     if (!canAppendLines(recipe, 1)) return showLineLimit();
-    onOpenSheet({ type: 'lineEditor', line: createNonPaintLine(kind, idGenerator.createId()) });
+    onOpenSheet({ kind: 'lineEditor', line: createNonPaintLine(kind, idGenerator.createId()) });
   }
 
   function openNewMix() {
-    if (getLinkableLines(recipe).length >= MIN_MIX_LINE_COUNT) onOpenSheet({ type: 'mixEditor' });
+    if (getLinkableLines(recipe).length >= MIN_MIX_LINE_COUNT) onOpenSheet({ kind: 'mixEditor' });
     else showError(t('recipe.mix.tooFewAvailableLines'));
   }
 
@@ -40,7 +40,7 @@ export function RecipeHeader({ recipe, onOpenSheet }: { recipe: Recipe; onOpenSh
           label={t('recipe.addPaint')}
           icon="plus"
           size="small"
-          onPress={() => onOpenSheet({ type: 'paintPicker' })}
+          onPress={() => onOpenSheet({ kind: 'paintPicker' })}
         />
       </TitleRow>
       <ChipGroup isScrollable={width / fontScale < MIN_TWO_ROW_CHIPS_WIDTH}>
@@ -56,7 +56,7 @@ export function RecipeHeader({ recipe, onOpenSheet }: { recipe: Recipe; onOpenSh
         <Chip
           label={t('recipe.earlierMix')}
           icon="history"
-          onPress={() => onOpenSheet({ type: 'savedMixes' })}
+          onPress={() => onOpenSheet({ kind: 'savedMixes' })}
         />
       </ChipGroup>
       <ColorStrip lines={recipe.lines} />

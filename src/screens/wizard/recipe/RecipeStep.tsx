@@ -15,22 +15,22 @@ import { SavedMixPicker } from './SavedMixPicker';
 
 export function RecipeStep({ draft: { recipe } }: { draft: PourDraft }) {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<RecipeSheet | null>(null);
-  const header = <RecipeHeader recipe={recipe} onOpenSheet={setOpenSheet} />;
+  const [activeSheet, setActiveSheet] = useState<RecipeSheet | null>(null);
+  const header = <RecipeHeader recipe={recipe} onOpenSheet={setActiveSheet} />;
 
   function renderSheet(sheet: RecipeSheet) {
-    const sheetProps = { recipe, onClosed: () => setOpenSheet(null) };
-    switch (sheet.type) {
+    const sheetProps = { recipe, onClosed: () => setActiveSheet(null) };
+    switch (sheet.kind) {
       case 'paintPicker':
         return <PaintPicker {...sheetProps} />;
       case 'savedMixes':
         return <SavedMixPicker {...sheetProps} />;
       case 'lineEditor':
-        return <LineEditor {...sheetProps} line={sheet.line} onOpenSheet={setOpenSheet} />;
+        return <LineEditor {...sheetProps} line={sheet.line} onOpenSheet={setActiveSheet} />;
       case 'mixEditor':
         return <MixEditor {...sheetProps} mix={sheet.mix} copiedLine={sheet.copiedLine} />;
       case 'mixMenu':
-        return <MixMenu {...sheetProps} copiedLine={sheet.copiedLine} onOpenSheet={setOpenSheet} />;
+        return <MixMenu {...sheetProps} copiedLine={sheet.copiedLine} onOpenSheet={setActiveSheet} />;
       case 'moveMenu':
         return <MoveMenu {...sheetProps} id={sheet.id} name={sheet.name} />;
     }
@@ -41,7 +41,7 @@ export function RecipeStep({ draft: { recipe } }: { draft: PourDraft }) {
       {recipe.lines.length > 0 ? (
         // Rows animate when they are added or removed, but not when the step changes.
         <LayoutAnimationConfig skipEntering skipExiting>
-          <DraggableRecipeList recipe={recipe} header={header} onOpenSheet={setOpenSheet} />
+          <DraggableRecipeList recipe={recipe} header={header} onOpenSheet={setActiveSheet} />
         </LayoutAnimationConfig>
       ) : (
         <>
@@ -53,7 +53,7 @@ export function RecipeStep({ draft: { recipe } }: { draft: PourDraft }) {
           />
         </>
       )}
-      {openSheet && renderSheet(openSheet)}
+      {activeSheet && renderSheet(activeSheet)}
     </>
   );
 }
