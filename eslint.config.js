@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
 
 // A directory may import from its own row and the rows below it.
 const LAYERS = [
@@ -17,6 +18,19 @@ const getSourcePaths = directories => directories.map(directory => `./src/${dire
 const layerZones = LAYERS.slice(1).map((directories, index) => ({
   target: getSourcePaths(directories),
   from: getSourcePaths([...LAYERS.slice(0, index + 1).flat(), ...UI_DIRECTORIES]),
+}));
+
+// A split view renders the detail of another screen in its pane.
+const SPLIT_VIEW_IMPORTS = {
+  gallery: ['pourDetail/PourDetailView.tsx', 'pourDetail/PourActionModal.tsx'],
+  paints: ['paintDetail/PaintDetailView.tsx', 'paintDetail/PaintActionModal.tsx'],
+};
+
+const screenZones = readdirSync(`${__dirname}/src/screens`).map(directory => ({
+  target: `./src/screens/${directory}`,
+  from: './src/screens',
+  except: [directory, 'shared', ...(SPLIT_VIEW_IMPORTS[directory] ?? [])],
+  message: 'Move code that several screens use to src/components or src/screens/shared.',
 }));
 
 // Node implements these APIs, so tests cannot detect that Hermes does not.
@@ -74,6 +88,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            ...screenZones,
             { target: ['./src', './index.ts'], from: './dev' },
             {
               target: getSourcePaths(UI_DIRECTORIES),

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { spacing } from '../theme/layout';
 import { CardSegment } from './CardSegment';
-import { ListSkeleton } from './Skeleton';
+import { ListSkeleton } from './feedback/Skeleton';
 
 /** By default FlashList anchors the first visible item, which hides an item inserted above it. */
 export const SCROLL_ANCHORING = { disabled: true };

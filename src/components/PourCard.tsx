@@ -8,7 +8,7 @@ import { useAppTheme } from '../theme/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
-import { PaintSwatch } from './PaintSwatch';
+import { PaintSwatch } from './paint/PaintSwatch';
 import { PourCover } from './PourCover';
 import { SelectionOutline } from './SelectionOutline';
 import { StarRating } from './StarRating';

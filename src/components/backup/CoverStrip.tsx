@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Cover } from '../../models/pour';
 import { radii, spacing } from '../../theme/layout';
 import { createRange } from '../../utils/arrays';
+import { SkeletonBlock } from '../feedback/Skeleton';
 import { PourCover } from '../PourCover';
-import { SkeletonBlock } from '../Skeleton';
 
 export const STRIP_COVER_COUNT = 5;
 

@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { useModalController } from '../useModalController';
+import { Dialog } from '../modals/Dialog';
+import { useModalController } from '../modals/useModalController';
 import type { BackupTask } from './useBackupTask';
 
 /** Asks before leaving a running task, and leaves only after the canceled task has rolled back. */

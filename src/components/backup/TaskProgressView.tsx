@@ -6,8 +6,8 @@ import { ActionBar } from '../ActionBar';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { EmptyState } from '../EmptyState';
-import { ProgressBar } from '../ProgressBar';
+import { EmptyState } from '../feedback/EmptyState';
+import { ProgressBar } from '../feedback/ProgressBar';
 import type { BackupTask } from './useBackupTask';
 
 const OPERATION_ICONS = {

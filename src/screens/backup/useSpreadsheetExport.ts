@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/feedback/ToastProvider';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/platformContext';

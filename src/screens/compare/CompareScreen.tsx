@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { ListSkeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { ListSkeleton, SkeletonBlock } from '../../components/Skeleton';
 import { compareAttempts } from '../../models/comparison/compareAttempts';
 import type { RootScreenProps } from '../../navigation/routes';
 import { combineQueries } from '../../store/combineQueries';

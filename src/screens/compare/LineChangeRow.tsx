@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RecipeLineIcon } from '../../components/RecipeLineIcon';
+import { RecipeLineIcon } from '../../components/recipe/RecipeLineIcon';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { LineChange } from '../../models/comparison/compareAttempts';
 import { isPerCupLine, type Mix, type RecipeLine } from '../../models/recipe';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
-import { PaintSwatch } from '../../components/PaintSwatch';
+import { PaintSwatch } from '../../components/paint/PaintSwatch';
 import { Section } from '../../components/Section';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { Comparison } from '../../models/comparison/compareAttempts';

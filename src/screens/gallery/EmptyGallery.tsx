@@ -5,7 +5,7 @@ import blueBloom from '../../assets/artwork/blue-bloom.jpg';
 import emberRings from '../../assets/artwork/ember-rings.jpg';
 import peony from '../../assets/artwork/peony.jpg';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { useAppNavigation } from '../../navigation/routes';
 import { COVER_ASPECT_RATIO, radii, shadows, spacing } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';

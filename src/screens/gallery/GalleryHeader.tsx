@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { SearchField } from '../../components/SearchField';
+import { SearchField } from '../../components/fields/SearchField';
 import { TitleRow } from '../../components/TitleRow';
 import { hasSearchOrFilters } from '../../models/activeFilters';
 import type { GalleryQuery, PourFilters } from '../../models/galleryQuery';

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { COVER_ASPECT_RATIO, radii, spacing } from '../../theme/layout';
 import { createRange } from '../../utils/arrays';
 import { COLUMN_COUNT, gridStyles } from './gridLayout';

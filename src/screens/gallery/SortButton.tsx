@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { MenuSheet } from '../../components/MenuSheet';
+import { MenuSheet } from '../../components/modals/MenuSheet';
 import { POUR_SORT_ORDERS, type PourSortOrder } from '../../models/galleryQuery';
 
 const SORT_ICONS: Record<PourSortOrder, IconName> = {

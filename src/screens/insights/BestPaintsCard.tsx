@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { PaintSwatch } from '../../components/PaintSwatch';
+import { PaintSwatch } from '../../components/paint/PaintSwatch';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { MIN_BEST_PAINT_USAGE_COUNT, type PaintRating } from '../../models/insights';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/Screen';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { TitleRow } from '../../components/TitleRow';
 import { MIN_INSIGHTS_POUR_COUNT, type Insights } from '../../models/insights';
 import { useCurrentDate } from '../../services/platformContext';

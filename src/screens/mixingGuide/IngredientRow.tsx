@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { RecipeLineIcon } from '../../components/RecipeLineIcon';
+import { RecipeLineIcon } from '../../components/recipe/RecipeLineIcon';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { Ingredient } from '../../models/ingredients';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ExitGuard } from '../../components/ExitGuard';
+import { ExitGuard } from '../../components/modals/ExitGuard';
 import { useBeforeRemove } from '../../navigation/useBeforeRemove';
 import { useAppDispatch } from '../../store/hooks';
 import { closeMixing } from '../../store/mixingSlice';

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
-import { EstimateNotice } from '../../components/EstimateNotice';
+import { EstimateNotice } from '../../components/recipe/EstimateNotice';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StepHeader } from '../../components/StepHeader';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RecoveryDialog } from '../../components/RecoveryDialog';
+import { RecoveryDialog } from '../../components/modals/RecoveryDialog';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectDraftStatus } from '../../store/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

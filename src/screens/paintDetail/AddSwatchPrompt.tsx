@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { PaintSwatch } from '../../components/PaintSwatch';
+import { PaintSwatch } from '../../components/paint/PaintSwatch';
 
 export function AddSwatchPrompt({ onEdit }: { onEdit: () => void }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
 import type { Paint } from '../../models/paint';
 import { useDeletePaintMutation } from '../../store/paintApi';
 import { EditPaintSheet } from './EditPaintSheet';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { IconButton } from '../../components/IconButton';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import type { PaintDetail } from '../../database/paintRepository';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetPaintQuery } from '../../store/paintApi';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { PaintSwatch } from '../../components/PaintSwatch';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { PaintSwatch } from '../../components/paint/PaintSwatch';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { spacing } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';

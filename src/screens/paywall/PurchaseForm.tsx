@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Notice } from '../../components/feedback/Notice';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { getYearlySavingPercent, PLAN_IDS, type PlanId } from '../../models/subscription';
 import { useGetPlansQuery } from '../../store/billingApi';
 import {

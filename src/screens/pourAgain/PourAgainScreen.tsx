@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { getRepeatTitle } from '../../models/repeatTitle';
 import type { RootScreenProps } from '../../navigation/routes';
 import { combineQueries } from '../../store/combineQueries';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { createMixingPlan } from '../../models/mixingPlan';

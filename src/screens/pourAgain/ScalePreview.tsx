@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { SurfacePreview } from '../../components/SurfacePreview';
+import { SurfacePreview } from '../../components/surface/SurfacePreview';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { Cover } from '../../models/pour';
 import type { Surface } from '../../models/surface';

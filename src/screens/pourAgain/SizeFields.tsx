@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
-import { FormField } from '../../components/FormField';
-import { LengthUnitControl } from '../../components/LengthUnitControl';
-import { SizeChip } from '../../components/SizeChip';
-import { SurfaceChoices } from '../../components/SurfaceChoices';
-import { SurfaceLengthFields } from '../../components/SurfaceLengthFields';
+import { FormField } from '../../components/fields/FormField';
+import { LengthUnitControl } from '../../components/surface/LengthUnitControl';
+import { SizeChip } from '../../components/surface/SizeChip';
+import { SurfaceChoices } from '../../components/surface/SurfaceChoices';
+import { SurfaceLengthFields } from '../../components/surface/SurfaceLengthFields';
 import { TitleRow } from '../../components/TitleRow';
 import { hasSameSize, listRepeatSurfaces } from '../../models/commonSizes';
 import type { Surface } from '../../models/surface';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { EstimateNotice } from '../../components/EstimateNotice';
-import { FormField } from '../../components/FormField';
+import { FormField } from '../../components/fields/FormField';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { RecipeLineIcon } from '../../components/RecipeLineIcon';
+import { EstimateNotice } from '../../components/recipe/EstimateNotice';
+import { RecipeLineIcon } from '../../components/recipe/RecipeLineIcon';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { Ingredient } from '../../models/ingredients';
 import { createMixingPlan, type MixingPlan } from '../../models/mixingPlan';

@@ -12,10 +12,10 @@ import { AttemptsSection } from './AttemptsSection';
 import { DetailHeader, HEADER_HEIGHT } from './DetailHeader';
 import { NotesSection } from './NotesSection';
 import { OverviewSection } from './OverviewSection';
-import { PhotoSection } from './PhotoSection';
+import { PhotoSection } from './photos/PhotoSection';
 import type { PourAction } from './PourActionModal';
 import { RecipeSection } from './RecipeSection';
-import { SaleSection } from './SaleSection';
+import { SaleSection } from './sale/SaleSection';
 import type { DetailLayout } from './useDetailLayout';
 
 const PLACEHOLDER_HEIGHT = 280;

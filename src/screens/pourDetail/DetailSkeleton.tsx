@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { radii, spacing } from '../../theme/layout';
 import { createRange } from '../../utils/arrays';
 

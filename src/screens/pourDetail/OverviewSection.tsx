@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { RatingInput } from '../../components/RatingInput';
-import { useToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/feedback/ToastProvider';
+import { RatingInput } from '../../components/fields/RatingInput';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { PourDetail } from '../../models/pour';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
+import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
+import { MenuSheet, type MenuItem } from '../../components/modals/MenuSheet';
 import type { Pour, PourDetail } from '../../models/pour';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { useDeletePourMutation, useDeleteSaleMutation } from '../../store/pourApi';
-import { SaleSheet } from './SaleSheet';
+import { SaleSheet } from './sale/SaleSheet';
 
 /** Holds a copy of the pour, so that the modal's own write does not change it while it closes. */
 export type PourAction = { kind: 'menu' | 'sale' | 'markAvailable' | 'delete'; pour: PourDetail };

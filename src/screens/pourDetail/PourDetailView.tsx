@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorState } from '../../components/feedback/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGetPourQuery } from '../../store/pourApi';

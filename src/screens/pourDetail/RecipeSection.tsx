@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RecipeList } from '../../components/RecipeList';
+import { RecipeList } from '../../components/recipe/RecipeList';
 import { Section } from '../../components/Section';
 import type { Pour } from '../../models/pour';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { SegmentedControl } from '../../components/fields/SegmentedControl';
 import { CoverThumbnail } from '../../components/PourCover';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import type { PourConflict } from '../../models/backup/restorePlan';
 import { getCover } from '../../models/pour';
 import { spacing } from '../../theme/layout';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { CountTiles } from '../../components/backup/CountTiles';
+import { Notice } from '../../components/feedback/Notice';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { RestoreCounts } from '../../workflows/backup/previewRestore';
 

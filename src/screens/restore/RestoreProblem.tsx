@@ -3,7 +3,7 @@ import { ActionBar } from '../../components/ActionBar';
 import { useBackupFormatters } from '../../components/backup/useBackupFormatters';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import type { BackupProblem } from '../../models/backup/backupError';
 
 /** The problems that the device causes. Retrying cannot fix the others, which are in the file. */

@@ -3,7 +3,7 @@ import { ActionBar } from '../../components/ActionBar';
 import { CoverStrip, STRIP_COVER_COUNT } from '../../components/backup/CoverStrip';
 import { StatusHeading } from '../../components/backup/StatusHeading';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
 import { getCover, type Pour } from '../../models/pour';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { QuantityField } from '../../components/QuantityField';
+import { WriteErrorNotice } from '../../components/feedback/WriteErrorNotice';
+import { QuantityField } from '../../components/fields/QuantityField';
+import { BottomSheet } from '../../components/modals/BottomSheet';
+import { useModalController } from '../../components/modals/useModalController';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useModalController } from '../../components/useModalController';
-import { WriteErrorNotice } from '../../components/WriteErrorNotice';
 import { MAX_COVERAGE_INPUT, toCoverageInput, toCoverageRate } from '../../models/coverageInput';
 import { DEFAULT_COVERAGE_RATE } from '../../models/settings';
 import { useServices } from '../../services/platformContext';

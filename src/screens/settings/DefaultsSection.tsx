@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CurrencyPicker } from '../../components/CurrencyPicker';
-import { FormField } from '../../components/FormField';
+import { useToast } from '../../components/feedback/ToastProvider';
+import { CurrencyPicker } from '../../components/fields/CurrencyPicker';
+import { FormField } from '../../components/fields/FormField';
 import { Icon } from '../../components/Icon';
-import { LengthUnitControl } from '../../components/LengthUnitControl';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { MenuSheet } from '../../components/MenuSheet';
-import { useToast } from '../../components/ToastProvider';
+import { MenuSheet } from '../../components/modals/MenuSheet';
+import { LengthUnitControl } from '../../components/surface/LengthUnitControl';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { toCoverageInput } from '../../models/coverageInput';
 import { APPEARANCES, type Settings } from '../../models/settings';

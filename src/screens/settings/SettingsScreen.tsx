@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
 import { AppText } from '../../components/AppText';
-import { FormField } from '../../components/FormField';
+import { FormField } from '../../components/fields/FormField';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';

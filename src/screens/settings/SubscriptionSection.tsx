@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { FormField } from '../../components/FormField';
+import { useToast } from '../../components/feedback/ToastProvider';
+import { FormField } from '../../components/fields/FormField';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { useToast } from '../../components/ToastProvider';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { getOfflineExpiryTimestamp, type PlanId } from '../../models/subscription';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RecipeLineIcon } from '../../components/RecipeLineIcon';
+import { RecipeLineIcon } from '../../components/recipe/RecipeLineIcon';
 import { useFormatters } from '../../i18n/I18nProvider';
 import type { Recipe, RecipeLine } from '../../models/recipe';
 import { getRecipeGroups } from '../../models/recipeGroups';

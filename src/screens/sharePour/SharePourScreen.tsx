@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useGetPourQuery } from '../../store/pourApi';
 import { COVER_ASPECT_RATIO } from '../../theme/layout';

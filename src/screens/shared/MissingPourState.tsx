@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { useAppDispatch } from '../../store/hooks';
 import { setSelectedPourId } from '../../store/selectionSlice';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/feedback/ToastProvider';
 import { useFormatters } from '../../i18n/I18nProvider';
 import { getGoToTechniques, MAX_GO_TO_COUNT, type TechniqueSummary } from '../../models/technique';
 import { useServices } from '../../services/platformContext';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorState } from '../../components/feedback/ErrorState';
 import { Screen } from '../../components/Screen';
 
 export function CrashScreen({ onRetry }: { onRetry: () => void }) {

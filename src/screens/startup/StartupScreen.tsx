@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorState } from '../../components/feedback/ErrorState';
 import { Screen } from '../../components/Screen';
 import { getErrorCode, type ErrorCode } from '../../models/errors';
 import { useServices } from '../../services/platformContext';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { MenuSheet } from '../../components/MenuSheet';
-import { NameSheet, type NameSubmission } from '../../components/NameSheet';
+import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
+import { MenuSheet } from '../../components/modals/MenuSheet';
+import { NameSheet, type NameSubmission } from '../../components/modals/NameSheet';
 import { TEXT_RULES } from '../../models/fields';
 import type { Tag, TagSummary } from '../../models/tag';
 import { useDeleteTagMutation, useMergeTagsMutation, useRenameTagMutation } from '../../store/tagApi';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { WriteErrorNotice } from '../../components/feedback/WriteErrorNotice';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
+import { BottomSheet } from '../../components/modals/BottomSheet';
+import { useModalController } from '../../components/modals/useModalController';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useModalController } from '../../components/useModalController';
-import { WriteErrorNotice } from '../../components/WriteErrorNotice';
 import type { TechniqueSummary } from '../../models/technique';
 import { useDeleteTechniqueMutation } from '../../store/techniqueApi';
 import { TechniqueRow } from './TechniqueRow';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { NameSheet, type NameSubmission } from '../../components/NameSheet';
-import { useToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/feedback/ToastProvider';
+import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
+import { NameSheet, type NameSubmission } from '../../components/modals/NameSheet';
 import { TEXT_RULES } from '../../models/fields';
 import type { TechniqueSummary } from '../../models/technique';
 import {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
+import { MenuSheet, type MenuItem } from '../../components/modals/MenuSheet';
 import type { TechniqueSummary } from '../../models/technique';
 import { useGoToTechniques } from '../shared/useGoToTechniques';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RecoveryDialog } from '../../components/RecoveryDialog';
+import { RecoveryDialog } from '../../components/modals/RecoveryDialog';
 import type { DraftSession } from '../../models/draft';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectDraftSession, selectDraftStatus } from '../../store/draftSlice';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ToastHost } from '../../components/feedback/ToastHost';
+import { useToast } from '../../components/feedback/ToastProvider';
+import { WriteErrorNotice } from '../../components/feedback/WriteErrorNotice';
+import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
 import { Screen } from '../../components/Screen';
-import { ToastHost } from '../../components/ToastHost';
-import { useToast } from '../../components/ToastProvider';
 import { useAndroidBack } from '../../components/useAndroidBack';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { WriteErrorNotice } from '../../components/WriteErrorNotice';
 import { getAdjacentStep, type DraftSession, type WizardStep } from '../../models/draft';
 import { getInvalidSteps, validateDraft } from '../../models/draftValidation';
 import { useCurrentDate, useServices } from '../../services/platformContext';

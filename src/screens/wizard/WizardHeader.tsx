@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { useSwipeDown } from '../../components/modals/useSwipeDown';
 import { StepHeader } from '../../components/StepHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useSwipeDown } from '../../components/useSwipeDown';
 import { WIZARD_STEPS, type DraftSession } from '../../models/draft';
 import { centeredColumn, spacing } from '../../theme/layout';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { FormField } from '../../../components/FormField';
-import { PaintSwatch } from '../../../components/PaintSwatch';
+import { FormField } from '../../../components/fields/FormField';
+import { PaintSwatch } from '../../../components/paint/PaintSwatch';
 import { SELECTION_INSET, SelectionOutline } from '../../../components/SelectionOutline';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/layout';

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { DateField } from '../../../components/DateField';
+import { DateField } from '../../../components/fields/DateField';
 import { setRangeEnd, setRangeStart } from '../../../models/dateRange';
 import type { DateRange } from '../../../models/galleryQuery';
 import { useCurrentDate } from '../../../services/platformContext';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
-import { FieldError } from '../../../components/FieldError';
-import { FormField } from '../../../components/FormField';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { useModalController } from '../../../components/useModalController';
+import { FieldError } from '../../../components/fields/FieldError';
+import { FormField } from '../../../components/fields/FormField';
+import { SegmentedControl } from '../../../components/fields/SegmentedControl';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { useModalController } from '../../../components/modals/useModalController';
 import { validateDateRange } from '../../../models/dateRange';
 import { EMPTY_FILTERS, STATUS_FILTERS, type PourFilters } from '../../../models/galleryQuery';
 import { RATINGS } from '../../../models/pour';

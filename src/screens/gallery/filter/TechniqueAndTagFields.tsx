@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { RetryNotice } from '../../../components/RetryNotice';
-import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { RetryNotice } from '../../../components/feedback/RetryNotice';
+import { Skeleton, SkeletonBlock } from '../../../components/feedback/Skeleton';
 import type { PourFilters } from '../../../models/galleryQuery';
 import { combineQueries } from '../../../store/combineQueries';
 import { useListTagsQuery } from '../../../store/tagApi';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '../../../components/DateField';
-import { FormField } from '../../../components/FormField';
+import { DateField } from '../../../components/fields/DateField';
+import { FormField } from '../../../components/fields/FormField';
+import { TextField } from '../../../components/fields/TextField';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { TextField } from '../../../components/TextField';
 import { TitleRow } from '../../../components/TitleRow';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import type { DraftSession } from '../../../models/draft';

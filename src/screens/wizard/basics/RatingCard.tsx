@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { RatingInput } from '../../../components/RatingInput';
+import { RatingInput } from '../../../components/fields/RatingInput';
 import { RATINGS } from '../../../models/pour';
 import { spacing } from '../../../theme/layout';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { FormField } from '../../../components/FormField';
+import { FormField } from '../../../components/fields/FormField';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { CoverThumbnail } from '../../../components/PourCover';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { TextField } from '../../../components/fields/TextField';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { TextField } from '../../../components/TextField';
 import { TitleRow } from '../../../components/TitleRow';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import type { PourDraft, WizardStep } from '../../../models/draft';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
-import { FormField } from '../../../components/FormField';
+import { FormField } from '../../../components/fields/FormField';
+import { TextField } from '../../../components/fields/TextField';
 import { RemovableChip } from '../../../components/RemovableChip';
-import { TextField } from '../../../components/TextField';
 import {
   confirmSeparatedTags,
   confirmTagText,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { useToast } from '../../../components/ToastProvider';
+import { Notice } from '../../../components/feedback/Notice';
+import { useToast } from '../../../components/feedback/ToastProvider';
 import { useServices } from '../../../services/platformContext';
 import type { PhotoFailure } from '../../../store/draftPhotoThunks';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { TitleRow } from '../../../components/TitleRow';
 import { MAX_PHOTO_COUNT, type Photo } from '../../../models/photo';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { RecipeLineRow } from '../../../components/RecipeLineRow';
+import { RecipeLineRow } from '../../../components/recipe/RecipeLineRow';
 import { useReorderActions } from '../../../components/useReorderActions';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import type { RecipeLine } from '../../../models/recipe';

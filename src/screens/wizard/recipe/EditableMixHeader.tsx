@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { MixHeader } from '../../../components/MixHeader';
+import { MixHeader } from '../../../components/recipe/MixHeader';
 import { Touchable } from '../../../components/Touchable';
 import { useReorderActions } from '../../../components/useReorderActions';
 import type { Mix, RecipeLine } from '../../../models/recipe';

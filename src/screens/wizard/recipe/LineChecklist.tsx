@@ -1,7 +1,7 @@
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
-import { RecipeLineIcon } from '../../../components/RecipeLineIcon';
-import { RecipeLineRow } from '../../../components/RecipeLineRow';
+import { RecipeLineIcon } from '../../../components/recipe/RecipeLineIcon';
+import { RecipeLineRow } from '../../../components/recipe/RecipeLineRow';
 import type { RecipeLine } from '../../../models/recipe';
 import { toggleItem } from '../../../utils/arrays';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FormField } from '../../../components/FormField';
-import { QuantityField } from '../../../components/QuantityField';
-import { TextField } from '../../../components/TextField';
+import { FormField } from '../../../components/fields/FormField';
+import { QuantityField } from '../../../components/fields/QuantityField';
+import { TextField } from '../../../components/fields/TextField';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import { TEXT_RULES } from '../../../models/fields';
 import { hasRatioField, type LineInput } from '../../../models/lineInput';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { ListGroup } from '../../../components/ListGroup';
-import { SwitchRow } from '../../../components/SwitchRow';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import type { LineInput } from '../../../models/lineInput';
 import type { RecipeLine } from '../../../models/recipe';

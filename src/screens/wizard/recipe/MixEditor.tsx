@@ -2,13 +2,13 @@ import { dequal } from 'dequal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { FieldError } from '../../../components/FieldError';
-import { Notice } from '../../../components/Notice';
-import { TextField } from '../../../components/TextField';
-import { useModalController } from '../../../components/useModalController';
+import { Notice } from '../../../components/feedback/Notice';
+import { FieldError } from '../../../components/fields/FieldError';
+import { TextField } from '../../../components/fields/TextField';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { useModalController } from '../../../components/modals/useModalController';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import { TEXT_RULES } from '../../../models/fields';
 import {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
+import { MenuSheet, type MenuItem } from '../../../components/modals/MenuSheet';
 import { getMixesAvailableForPaint } from '../../../models/mixEditing';
 import type { PaintLine, Recipe } from '../../../models/recipe';
 import { appendLine } from '../../../models/recipeEditing';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
+import { MenuSheet, type MenuItem } from '../../../components/modals/MenuSheet';
 import { addLineToMix, removeLineFromMix, unlinkMix } from '../../../models/mixEditing';
 import type { Mix, Recipe, RecipeLine } from '../../../models/recipe';
 import { removeLine } from '../../../models/recipeEditing';

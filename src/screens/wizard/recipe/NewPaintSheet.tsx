@@ -1,11 +1,11 @@
 import { dequal } from 'dequal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { PaintFields } from '../../../components/PaintFields';
-import { useModalController } from '../../../components/useModalController';
+import { Notice } from '../../../components/feedback/Notice';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { useModalController } from '../../../components/modals/useModalController';
+import { PaintFields } from '../../../components/paint/PaintFields';
 import type { Paint } from '../../../models/paint';
 import { parsePaintInput, type PaintInput } from '../../../models/paintInput';
 import { createSearchedPaintInput, resolvePaint } from '../../../models/paintSelection';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import type { PourDraft } from '../../../models/draft';
 import { DraggableRecipeList } from './DraggableRecipeList';
 import { LineEditor } from './LineEditor';

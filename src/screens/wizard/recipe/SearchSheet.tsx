@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { SearchField } from '../../../components/SearchField';
-import type { ModalController } from '../../../components/useModalController';
+import { SearchField } from '../../../components/fields/SearchField';
+import { BottomSheet } from '../../../components/modals/BottomSheet';
+import type { ModalController } from '../../../components/modals/useModalController';
 import { spacing } from '../../../theme/layout';
 
 type SearchSheetProps = {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../../components/ToastProvider';
+import { useToast } from '../../../components/feedback/ToastProvider';
 import { MAX_LINE_COUNT, type Recipe } from '../../../models/recipe';
 import { moveLineOrMix } from '../../../models/recipeOrder';
 import { useServices } from '../../../services/platformContext';

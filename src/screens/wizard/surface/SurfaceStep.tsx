@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../../components/ChipGroup';
-import { FormField } from '../../../components/FormField';
-import { LengthUnitControl } from '../../../components/LengthUnitControl';
+import { FormField } from '../../../components/fields/FormField';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { SizeChip } from '../../../components/SizeChip';
-import { SurfaceChoices } from '../../../components/SurfaceChoices';
-import { SurfaceLengthFields } from '../../../components/SurfaceLengthFields';
+import { LengthUnitControl } from '../../../components/surface/LengthUnitControl';
+import { SizeChip } from '../../../components/surface/SizeChip';
+import { SurfaceChoices } from '../../../components/surface/SurfaceChoices';
+import { SurfaceLengthFields } from '../../../components/surface/SurfaceLengthFields';
 import { TitleRow } from '../../../components/TitleRow';
 import { hasSameSize, listCommonSurfaces } from '../../../models/commonSizes';
 import type { PourDraft } from '../../../models/draft';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { SurfacePreview } from '../../../components/SurfacePreview';
+import { SurfacePreview } from '../../../components/surface/SurfacePreview';
 import { useFormatters } from '../../../i18n/I18nProvider';
 import { estimatePaint } from '../../../models/paintEstimate';
 import type { Cover } from '../../../models/pour';

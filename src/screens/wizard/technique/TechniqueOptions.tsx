@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FormField } from '../../../components/FormField';
+import { FormField } from '../../../components/fields/FormField';
 import { GoToButton } from '../../../components/GoToButton';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
