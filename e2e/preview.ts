@@ -1,4 +1,5 @@
-import { expect, test as baseTest, type Page } from '@playwright/test';
+import { expect, test as baseTest, type Locator, type Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import type { MemoryServices } from '../dev/createMemoryServices';
 
 declare global {
@@ -8,7 +9,19 @@ declare global {
 /** URL parameters of the preview. A null value omits a parameter that openPreview would otherwise set. */
 export type PreviewParameters = Record<string, string | number | null>;
 
-/** A Playwright test that also fails if the page throws or logs a console error. */
+// Equals the date of the backup fixture, whose pours are compared with the sample pours.
+export const CURRENT_DATE = '2027-01-09';
+const START_TIMESTAMP = Date.parse(`${CURRENT_DATE}T12:00:00-05:00`);
+
+/** Offsets Date.now, which is the preview's clock. `page.clock` would also replace timers and `performance`. */
+async function setPageClock(page: Page): Promise<void> {
+  await page.addInitScript(offsetMs => {
+    const getSystemTimestamp = Date.now;
+    Date.now = () => getSystemTimestamp() + offsetMs;
+  }, START_TIMESTAMP - Date.now());
+}
+
+/** A Playwright test that starts at noon on CURRENT_DATE, and fails if the page throws or logs an error. */
 export const test = baseTest.extend({
   async page({ page }, runTest) {
     const errorMessages: string[] = [];
@@ -16,6 +29,7 @@ export const test = baseTest.extend({
     page.on('console', message => message.type() === 'error' && errorMessages.push(message.text()));
     // Prevents a development server from reloading the page when a source file changes.
     await page.routeWebSocket(/.*/, () => {});
+    await setPageClock(page);
     await runTest(page);
     expect(errorMessages).toEqual([]);
   },
@@ -39,8 +53,17 @@ export async function pressControl(
   await page.getByRole(role, { name, exact: true }).last().click();
 }
 
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return pressControl(page, 'button', name);
+}
+
+/** Presses the button whose name starts with `title`. */
+export function pressRow(page: Page, title: string): Promise<void> {
+  return pressButton(page, new RegExp(`^${title}`));
 }
 
 export async function enterText(page: Page, label: string, text: string): Promise<void> {
@@ -63,6 +86,16 @@ export async function selectFiles(
 ): Promise<void> {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
   await fileChooser.setFiles(files);
+}
+
+/** Presses `buttonName`, and returns the contents of the file that it downloads. */
+export async function downloadFile(page: Page, buttonName: string): Promise<Buffer> {
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
+  return readFileSync(await download.path());
+}
+
+export async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await page.getByRole('heading', { name, exact: true }).evaluate(element => element.scrollIntoView());
 }
 
 export async function expectText(page: Page, text: string | RegExp): Promise<void> {

@@ -1,14 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-import { enterText, pressButton, pressControl } from './preview';
+import { enterText, pressButton, pressControl, pressRow } from './preview';
 
-/** Presses the button that closes the open sheet, and waits until it is gone. */
+/** Presses the button that closes the open sheet, and waits until the sheet is unmounted. */
 export async function submitSheet(page: Page, buttonName: string | RegExp = 'Done'): Promise<void> {
   await pressButton(page, buttonName);
   await expect(page.locator('[aria-modal]')).toHaveCount(0);
-}
-
-export function pressRow(page: Page, title: string): Promise<void> {
-  return pressButton(page, new RegExp(`^${title}`));
 }
 
 export async function addPaints(page: Page, colorNames: string[]): Promise<void> {

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { WIZARD_STEPS, type WizardStep } from '../src/models/draft';
-import { enterText, pressButton, pressControl, selectFiles } from './preview';
+import { enterText, expectText, pressButton, pressControl, selectFiles } from './preview';
+
+const PHOTO_NAMES = ['blue-bloom', 'blue-bloom-center', 'blue-bloom-edge', 'glacier', 'reef'];
 
 /** From the Photos step, completes the steps before `step`: "Blue Bloom", 4 stars, Dutch pour. */
 export async function advanceToStep(page: Page, step: WizardStep): Promise<void> {
@@ -27,4 +29,11 @@ export function selectSamplePhotos(page: Page, names: string[]): Promise<void> {
     'Library',
     names.map(name => `dev/sampleData/photos/${name}.jpg`),
   );
+}
+
+/** From the Gallery, starts a new pour and imports `photoCount` sample photos. */
+export async function openWizardWithPhotos(page: Page, photoCount: number): Promise<void> {
+  await openWizardAtStep(page, 'photos');
+  await selectSamplePhotos(page, PHOTO_NAMES.slice(0, photoCount));
+  await expectText(page, `${photoCount}/5`);
 }

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
-import { enterText, expectText, pressButton } from '../preview';
+import { executeSql } from '../database';
+import { openPour, openSharePreview } from '../gallerySteps';
+import { enterText, pressButton, scrollToHeading } from '../preview';
+import { createReadStates } from '../readStates';
 import type { ScreenState } from '../screenState';
 
 const BLUE_BLOOM_ROW_ID = "(SELECT row_id FROM pour WHERE id = 'blue-bloom')";
@@ -20,20 +23,6 @@ const SET_LONG_TEXT = [
     WHERE color_name = 'Phthalo Blue'`,
 ];
 
-async function executeSql(page: Page, statements: string[]) {
-  await page.evaluate(
-    texts => previewServices.database.executeTransaction(texts.map(sql => ({ sql, parameters: [] }))),
-    statements,
-  );
-}
-
-export async function openPour(page: Page, title = 'Blue Bloom') {
-  await page
-    .getByRole('button', { name: new RegExp(`^${title}`) })
-    .first()
-    .click();
-}
-
 async function openEditedPour(page: Page, statements: string[]) {
   await executeSql(page, statements);
   await openPour(page);
@@ -42,10 +31,6 @@ async function openEditedPour(page: Page, statements: string[]) {
 async function openPourAndPress(page: Page, ...buttonNames: string[]) {
   await openPour(page);
   for (const name of buttonNames) await pressButton(page, name);
-}
-
-async function scrollToHeading(page: Page, name: string) {
-  await page.getByRole('heading', { name, exact: true }).evaluate(element => element.scrollIntoView());
 }
 
 const POUR_STATES: ScreenState[] = [
@@ -91,31 +76,14 @@ const POUR_STATES: ScreenState[] = [
     },
     expectedText: '0.75 in deep',
   },
-  {
-    name: 'detail-loading',
-    async runSteps(page) {
-      await expectText(page, 'Blue Bloom');
-      await page.evaluate(() => void previewServices.faults.suspendReads());
-      await openPour(page);
-      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-    },
-    expectedText: /./,
-  },
-  {
-    name: 'detail-load-failed',
-    async runSteps(page) {
-      await expectText(page, 'Blue Bloom');
-      await page.evaluate(() => previewServices.faults.rejectReads());
-      await openPour(page);
-    },
-    expectedText: 'We couldn’t load this pour',
-  },
+  ...createReadStates({
+    name: 'detail',
+    errorText: 'We couldn’t load this pour',
+    openScreen: openPour,
+  }),
   {
     name: 'detail-missing',
-    async runSteps(page) {
-      await expectText(page, 'Blue Bloom');
-      await openEditedPour(page, ["DELETE FROM pour WHERE id = 'blue-bloom'"]);
-    },
+    runSteps: page => openEditedPour(page, ["DELETE FROM pour WHERE id = 'blue-bloom'"]),
     expectedText: 'This pour is gone',
   },
 ];
@@ -189,13 +157,13 @@ const SHARE_STATES: ScreenState[] = [
   {
     name: 'detail-share',
     isMainState: true,
-    runSteps: page => openPourAndPress(page, 'Share'),
+    runSteps: page => openSharePreview(page),
     expectedText: 'Share image',
   },
   {
     name: 'detail-share-without-recipe',
     async runSteps(page) {
-      await openPourAndPress(page, 'Share');
+      await openSharePreview(page);
       await page.getByText('Include the recipe').click();
     },
     expectedText: 'Share image',
@@ -214,7 +182,8 @@ const SHARE_STATES: ScreenState[] = [
       await page.evaluate(() => {
         previewServices.sharing.captureView = () => Promise.reject(new Error('Injected capture failure'));
       });
-      await openPourAndPress(page, 'Share', 'Share image');
+      await openSharePreview(page);
+      await pressButton(page, 'Share image');
     },
     expectedText: /We couldn’t share the image/,
   },

@@ -1,30 +1,24 @@
 import type { Page } from '@playwright/test';
-import { enterText, expectText, pressButton, pressControl, selectDate } from '../preview';
+import { waitForAnimations } from '../animations';
+import { executeSqlAndReload } from '../database';
+import { injectQueryFault, rejectReads, reloadWithFault, suspendReads } from '../faults';
+import { getPourCards, scrollGridToEnd, searchPours } from '../gallerySteps';
+import { expectText, pressButton, pressControl, selectDate } from '../preview';
 import type { ScreenState } from '../screenState';
 
-/** Executes `statements` on the preview's database, and reloads the page to read the result. */
-export async function modifyDatabase(page: Page, statements: string[]): Promise<void> {
-  await page.evaluate(
-    texts => previewServices.database.executeTransaction(texts.map(sql => ({ sql, parameters: [] }))),
-    statements,
-  );
-  await page.reload();
-}
+export { scrollGridToEnd };
 
-export async function scrollGridToEnd(page: Page): Promise<void> {
-  await page.getByTestId('pour-grid').evaluate(grid => {
-    grid.scrollTop = grid.scrollHeight;
-  });
-}
-
-async function requestNextPage(page: Page, faultName: 'suspendReads' | 'rejectReads'): Promise<void> {
-  await page
-    .getByRole('button', { name: /\d stars?/ })
-    .first()
-    .waitFor();
-  await page.evaluate(name => void previewServices.faults[name](), faultName);
+/** Requests the next page after `injectFault`, and scrolls to the footer, whose role is `footerRole`. */
+async function requestNextPage(
+  page: Page,
+  injectFault: (page: Page) => Promise<void>,
+  footerRole: 'progressbar' | 'alert',
+): Promise<void> {
+  await getPourCards(page).first().waitFor();
+  await waitForAnimations(page);
+  await injectFault(page);
   await scrollGridToEnd(page);
-  await page.getByRole(faultName === 'suspendReads' ? 'progressbar' : 'alert').waitFor();
+  await page.getByRole(footerRole).waitFor();
   await scrollGridToEnd(page);
 }
 
@@ -46,34 +40,24 @@ export const GALLERY_STATES: ScreenState[] = [
   },
   {
     name: 'gallery-loading',
-    async runSteps(page) {
-      // Startup also reads the database, so only the gallery queries are left pending.
-      await page.addInitScript(() =>
-        Object.defineProperty(globalThis, 'previewServices', {
-          set({ database }) {
-            const { selectRows } = database;
-            database.selectRows = (sql, parameters) =>
-              /cursorJson|AS pourCount/.test(sql) ? new Promise(() => {}) : selectRows(sql, parameters);
-          },
-        }),
-      );
-      await page.reload();
-    },
-    expectedText: 'Filter',
+    // Startup also reads the database, so only the gallery queries are suspended.
+    runSteps: page =>
+      reloadWithFault(page, injectQueryFault, { sqlPattern: 'cursorJson|AS pourCount', mode: 'suspend' }),
+    hasSkeleton: true,
   },
   {
-    name: 'gallery-error',
+    name: 'gallery-load-failed',
     async runSteps(page) {
       await expectText(page, '16 pours');
-      await page.evaluate(() => previewServices.faults.rejectReads());
-      await enterText(page, 'Search pours', 'teal');
+      await rejectReads(page);
+      await searchPours(page, 'teal');
     },
     expectedText: 'We couldn’t load your pours',
   },
   {
     name: 'gallery-missing-photos-long-titles',
     runSteps: page =>
-      modifyDatabase(page, [
+      executeSqlAndReload(page, [
         `UPDATE photo SET file_name = 'missing-' || pour_row_id || '-' || position || '.jpg'`,
         `UPDATE pour SET title = 'Blue Bloom for the hallway, second try with a much thinner pillow and slow spins'
           WHERE title = 'Blue Bloom'`,
@@ -83,18 +67,18 @@ export const GALLERY_STATES: ScreenState[] = [
   {
     name: 'gallery-next-page-loading',
     parameters: { pourCount: 100 },
-    runSteps: page => requestNextPage(page, 'suspendReads'),
+    runSteps: page => requestNextPage(page, suspendReads, 'progressbar'),
     expectedText: '100 pours',
   },
   {
-    name: 'gallery-next-page-error',
+    name: 'gallery-next-page-load-failed',
     parameters: { pourCount: 100 },
-    runSteps: page => requestNextPage(page, 'rejectReads'),
+    runSteps: page => requestNextPage(page, rejectReads, 'alert'),
     expectedText: 'We couldn’t load more pours.',
   },
   {
     name: 'gallery-no-matches',
-    runSteps: page => enterText(page, 'Search pours', 'chartreuse'),
+    runSteps: page => searchPours(page, 'chartreuse'),
     expectedText: 'No pours match',
   },
   { name: 'gallery-sort', runSteps: page => pressButton(page, 'Sort'), expectedText: 'Highest rated' },
@@ -119,7 +103,7 @@ export const GALLERY_STATES: ScreenState[] = [
   {
     name: 'gallery-filter-200-tags',
     async runSteps(page) {
-      await modifyDatabase(page, [
+      await executeSqlAndReload(page, [
         `WITH RECURSIVE counter(number) AS (SELECT 1 UNION ALL SELECT number + 1 FROM counter LIMIT 200)
          INSERT INTO tag (id, name, name_key)
          SELECT 'series-' || number, 'series ' || number, 'series ' || number FROM counter`,

@@ -1,21 +1,17 @@
 import type { Page } from '@playwright/test';
-import { expectText, pressControl } from '../preview';
+import { executeSqlAndReload } from '../database';
+import { openTab } from '../navigationSteps';
+import { scrollToHeading } from '../preview';
+import { createReadStates } from '../readStates';
 import type { ScreenState } from '../screenState';
-import { modifyDatabase } from './gallery';
 
 function openInsights(page: Page): Promise<void> {
-  return pressControl(page, 'tab', 'Insights');
+  return openTab(page, 'Insights');
 }
 
 async function scrollToSales(page: Page): Promise<void> {
   await openInsights(page);
-  await page.getByRole('heading', { name: 'Sales' }).evaluate(heading => heading.scrollIntoView());
-}
-
-async function openInsightsWithFault(page: Page, faultName: 'suspendReads' | 'rejectReads'): Promise<void> {
-  await expectText(page, '16 pours');
-  await page.evaluate(name => void previewServices.faults[name](), faultName);
-  await openInsights(page);
+  await scrollToHeading(page, 'Sales');
 }
 
 export const INSIGHTS_STATES: ScreenState[] = [
@@ -31,7 +27,7 @@ export const INSIGHTS_STATES: ScreenState[] = [
     name: 'insights-one-technique-no-paints-no-sales',
     parameters: { pourCount: 3 },
     async runSteps(page) {
-      await modifyDatabase(page, [
+      await executeSqlAndReload(page, [
         `UPDATE pour SET technique_id = 'dutch-pour'`,
         'DELETE FROM recipe_line',
         'DELETE FROM sale',
@@ -46,14 +42,9 @@ export const INSIGHTS_STATES: ScreenState[] = [
     runSteps: openInsights,
     expectedText: `Log ${3 - pourCount} more`,
   })),
-  {
-    name: 'insights-loading',
-    runSteps: page => openInsightsWithFault(page, 'suspendReads'),
-    expectedText: 'Insights',
-  },
-  {
-    name: 'insights-error',
-    runSteps: page => openInsightsWithFault(page, 'rejectReads'),
-    expectedText: 'We couldn’t load your insights',
-  },
+  ...createReadStates({
+    name: 'insights',
+    errorText: 'We couldn’t load your insights',
+    openScreen: openInsights,
+  }),
 ];

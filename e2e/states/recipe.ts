@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
-import { enterText, pressButton } from '../preview';
-import { addPaints, fillMix, pressRow, submitSheet } from '../recipeSteps';
+import { openPour } from '../gallerySteps';
+import { enterText, pressButton, pressRow } from '../preview';
+import { createReadStates } from '../readStates';
+import { addPaints, fillMix, submitSheet } from '../recipeSteps';
 import type { ScreenState } from '../screenState';
 import { openWizardAtStep } from '../wizardSteps';
 
 async function openSampleRecipe(page: Page) {
-  await pressRow(page, 'Blue Bloom');
+  await openPour(page);
   await pressButton(page, 'Edit recipe');
   await page.getByRole('button', { name: 'Add paint' }).waitFor();
 }
@@ -69,24 +71,12 @@ export const RECIPE_STATES: ScreenState[] = [
     },
     expectedText: 'No paints match',
   },
-  {
-    name: 'recipe-picker-loading',
-    async runSteps(page) {
-      await openSampleRecipe(page);
-      await page.evaluate(() => void previewServices.faults.suspendReads());
-      await pressButton(page, 'Add paint');
-    },
-    expectedText: 'Done',
-  },
-  {
-    name: 'recipe-picker-failed',
-    async runSteps(page) {
-      await openSampleRecipe(page);
-      await page.evaluate(() => previewServices.faults.rejectReads());
-      await pressButton(page, 'Add paint');
-    },
-    expectedText: 'We couldn’t load your paints',
-  },
+  ...createReadStates({
+    name: 'recipe-picker',
+    errorText: 'We couldn’t load your paints',
+    openParentScreen: openSampleRecipe,
+    openScreen: page => pressButton(page, 'Add paint'),
+  }),
   { name: 'recipe-new-paint', runSteps: openNewPaint, expectedText: 'Add to recipe' },
   {
     name: 'recipe-paint-line',

@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
+import { executeSql } from '../database';
+import { injectQueryFault } from '../faults';
+import { openPour } from '../gallerySteps';
 import { enterText, pressButton, pressControl } from '../preview';
-import { openMixingGuide, openPourAgain, openSamplePour } from '../repeatSteps';
+import { openMixingGuide, openPourAgain } from '../repeatSteps';
 import type { ScreenState } from '../screenState';
-import { advanceToStep, openWizardAtStep, selectSamplePhotos } from '../wizardSteps';
+import { advanceToStep, openWizardAtStep, openWizardWithPhotos } from '../wizardSteps';
 
 async function checkFirstPaints(page: Page) {
   await openMixingGuide(page);
@@ -16,16 +19,9 @@ async function openMultiplier(page: Page, title: string) {
 }
 
 /** Affects only the query for attempts, because Detail must load the pour first. */
-async function openWithAttemptsFault(page: Page, faultMode: 'suspend' | 'reject') {
-  await page.evaluate(mode => {
-    const { database } = previewServices;
-    const { selectRows } = database;
-    database.selectRows = (sql, parameters) => {
-      if (!sql.includes('attempt_group_id = ')) return selectRows(sql, parameters);
-      return mode === 'suspend' ? new Promise(() => {}) : Promise.reject(new Error('Injected read failure'));
-    };
-  }, faultMode);
-  await openSamplePour(page, 'Blue Bloom');
+async function openWithAttemptsFault(page: Page, mode: 'suspend' | 'reject') {
+  await page.evaluate(injectQueryFault, { sqlPattern: 'attempt_group_id = ', mode });
+  await openPour(page);
   await pressButton(page, 'Pour again');
 }
 
@@ -34,8 +30,7 @@ export const REPEAT_STATES: ScreenState[] = [
     name: 'repeat-surface-step',
     isMainState: true,
     async runSteps(page) {
-      await pressButton(page, 'Log a pour');
-      await selectSamplePhotos(page, ['blue-bloom']);
+      await openWizardWithPhotos(page, 1);
       await advanceToStep(page, 'surface');
       await pressButton(page, '12 × 12');
     },
@@ -93,9 +88,7 @@ export const REPEAT_STATES: ScreenState[] = [
   {
     name: 'repeat-no-recipe',
     async runSteps(page) {
-      await page.evaluate(() =>
-        previewServices.database.executeTransaction([{ sql: 'DELETE FROM recipe_line', parameters: [] }]),
-      );
+      await executeSql(page, ['DELETE FROM recipe_line']);
       await openPourAgain(page, 'Wildflower');
     },
     expectedText: 'This pour has no recipe to scale',
@@ -103,7 +96,7 @@ export const REPEAT_STATES: ScreenState[] = [
   {
     name: 'repeat-loading',
     runSteps: page => openWithAttemptsFault(page, 'suspend'),
-    expectedText: 'Pour again',
+    hasSkeleton: true,
   },
   {
     name: 'repeat-load-failed',

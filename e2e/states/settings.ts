@@ -1,7 +1,11 @@
-import { pressButton, pressControl } from '../preview';
+import type { Page } from '@playwright/test';
+import { openSettingsRow, openTab } from '../navigationSteps';
+import { pressControl } from '../preview';
 import type { ScreenState } from '../screenState';
 
-const openSettings = page => pressControl(page, 'tab', 'Settings');
+function openSettings(page: Page): Promise<void> {
+  return openTab(page, 'Settings');
+}
 
 export const SETTINGS_STATES: ScreenState[] = [
   { name: 'settings', isMainState: true, runSteps: openSettings, expectedText: '3 Go-To' },
@@ -22,18 +26,12 @@ export const SETTINGS_STATES: ScreenState[] = [
   },
   {
     name: 'settings-appearance',
-    async runSteps(page) {
-      await openSettings(page);
-      await pressButton(page, /^Appearance/);
-    },
+    runSteps: page => openSettingsRow(page, 'Appearance'),
     expectedText: /^Dark$/,
   },
   {
     name: 'settings-paint-estimate',
-    async runSteps(page) {
-      await openSettings(page);
-      await pressButton(page, /^Paint estimate/);
-    },
+    runSteps: page => openSettingsRow(page, 'Paint estimate'),
     expectedText: '1 fl oz covers',
   },
 ];

@@ -1,4 +1,5 @@
-import { pressControl } from '../preview';
+import { executeSqlAndReload } from '../database';
+import { openTab } from '../navigationSteps';
 import type { ScreenState } from '../screenState';
 
 export const STARTUP_STATES: ScreenState[] = [
@@ -9,12 +10,7 @@ export const STARTUP_STATES: ScreenState[] = [
   },
   {
     name: 'startup-newer-version',
-    async runSteps(page) {
-      await page.evaluate(() =>
-        previewServices.database.executeTransaction([{ sql: 'PRAGMA user_version = 999', parameters: [] }]),
-      );
-      await page.reload();
-    },
+    runSteps: page => executeSqlAndReload(page, ['PRAGMA user_version = 999']),
     expectedText: 'Update to open your logbook',
   },
   {
@@ -27,7 +23,7 @@ export const STARTUP_STATES: ScreenState[] = [
           throw new Error('Injected render failure');
         };
       });
-      await pressControl(page, 'tab', 'Insights');
+      await openTab(page, 'Insights');
     },
     expectedText: 'Something went wrong',
   },

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
-import { enterText, expectText, pressButton, pressControl, selectDate, selectFiles } from '../preview';
+import { rejectReads } from '../faults';
+import { openPour } from '../gallerySteps';
+import { CURRENT_DATE, enterText, pressButton, pressControl, pressRow, selectDate } from '../preview';
 import type { ScreenState } from '../screenState';
-import { advanceToStep, openWizardAtStep, selectSamplePhotos } from '../wizardSteps';
+import { advanceToStep, openWizardAtStep, openWizardWithPhotos } from '../wizardSteps';
 
-const PHOTO_NAMES = ['blue-bloom', 'blue-bloom-center', 'blue-bloom-edge', 'glacier', 'reef'];
 const UNSTARRED_TECHNIQUES = [
   'Flip cup',
   'Dirty pour',
@@ -14,73 +15,11 @@ const UNSTARRED_TECHNIQUES = [
 ];
 const LONGEST_TITLE = 'Midnight over the northern glacier lagoon, with copper lacing and a golden heart';
 
-async function openWithPhotos(page: Page, photoCount: number) {
-  await openWizardAtStep(page, 'photos');
-  await selectSamplePhotos(page, PHOTO_NAMES.slice(0, photoCount));
-  await expectText(page, `${photoCount}/5`);
-}
-
 async function saveWithFailure(page: Page, step: 'recipe' | 'notes', failureMode: 'fail' | 'full') {
   await openWizardAtStep(page, step);
   await page.evaluate(mode => previewServices.faults.rejectWrites(mode), failureMode);
   await pressButton(page, /^Save/);
 }
-
-const PHOTO_STATES: ScreenState[] = [
-  {
-    name: 'wizard-photos',
-    isMainState: true,
-    runSteps: page => openWithPhotos(page, 3),
-    expectedText: 'Hold and drag',
-  },
-  { name: 'wizard-photos-empty', runSteps: page => openWizardAtStep(page, 'photos'), expectedText: '0/5' },
-  {
-    name: 'wizard-photos-limit',
-    async runSteps(page) {
-      await openWithPhotos(page, 5);
-      await pressButton(page, 'Photo 4');
-    },
-    expectedText: 'Make cover',
-  },
-  {
-    name: 'wizard-photos-importing',
-    async runSteps(page) {
-      await openWithPhotos(page, 1);
-      await page.evaluate(() => void previewServices.faults.suspendWrites('file'));
-      await selectSamplePhotos(page, ['glacier', 'reef']);
-    },
-    expectedText: 'Adding 2 photos…',
-  },
-  {
-    name: 'wizard-photos-import-failed',
-    async runSteps(page) {
-      await openWithPhotos(page, 2);
-      await selectFiles(page, 'Library', {
-        name: 'invalid.jpg',
-        mimeType: 'image/jpeg',
-        buffer: Buffer.from('text'),
-      });
-    },
-    expectedText: '1 photo couldn’t be added',
-  },
-  {
-    name: 'wizard-photos-permission-denied',
-    parameters: { photoPermission: 'denied' },
-    async runSteps(page) {
-      await openWizardAtStep(page, 'photos');
-      await pressButton(page, 'Camera');
-    },
-    expectedText: 'Open settings',
-  },
-  {
-    name: 'wizard-photos-remove',
-    async runSteps(page) {
-      await openWithPhotos(page, 2);
-      await pressButton(page, 'Remove photo 2');
-    },
-    expectedText: 'Remove this photo?',
-  },
-];
 
 const BASICS_STATES: ScreenState[] = [
   {
@@ -98,14 +37,21 @@ const BASICS_STATES: ScreenState[] = [
     expectedText: 'Add a title and a rating',
   },
   {
+    name: 'wizard-basics-date-picker',
+    async runSteps(page) {
+      await openWizardAtStep(page, 'basics');
+      await pressRow(page, 'Pour date');
+    },
+    expectedText: 'Use this date',
+  },
+  {
     name: 'wizard-basics-invalid',
     async runSteps(page) {
-      await pressButton(page, /^Reef,.*Sold$/);
+      await openPour(page, 'Reef');
       await pressButton(page, 'Edit');
       await pressButton(page, 'Next');
       await enterText(page, 'Title', `${LONGEST_TITLE} II`);
-      // The en-CA locale formats dates as YYYY-MM-DD.
-      await selectDate(page, 'Pour date', await page.evaluate(() => new Date().toLocaleDateString('en-CA')));
+      await selectDate(page, 'Pour date', CURRENT_DATE);
     },
     expectedText: 'This pour was sold on',
   },
@@ -133,7 +79,7 @@ const TECHNIQUE_STATES: ScreenState[] = [
     parameters: { pourCount: 0 },
     async runSteps(page) {
       await openWizardAtStep(page, 'photos');
-      await page.evaluate(() => previewServices.faults.rejectReads());
+      await rejectReads(page);
       await advanceToStep(page, 'technique');
     },
     expectedText: 'We couldn’t load your techniques',
@@ -161,7 +107,7 @@ const NOTES_STATES: ScreenState[] = [
     name: 'wizard-notes',
     isMainState: true,
     async runSteps(page) {
-      await openWithPhotos(page, 1);
+      await openWizardWithPhotos(page, 1);
       await advanceToStep(page, 'notes');
       await enterText(page, 'Notes', 'Thin pillow, two slow spins. The lacing opened up after a minute.');
       await enterText(page, 'Tags', 'ocean, met');
@@ -212,10 +158,4 @@ const EXIT_STATES: ScreenState[] = [
   },
 ];
 
-export const WIZARD_STATES = [
-  ...PHOTO_STATES,
-  ...BASICS_STATES,
-  ...TECHNIQUE_STATES,
-  ...NOTES_STATES,
-  ...EXIT_STATES,
-];
+export const WIZARD_STATES = [...BASICS_STATES, ...TECHNIQUE_STATES, ...NOTES_STATES, ...EXIT_STATES];

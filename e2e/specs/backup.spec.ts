@@ -1,13 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
-import { readFileSync } from 'node:fs';
-import { expectText, openPreview, pressButton, selectFiles, test } from './preview';
-import { openBackupScreen } from './states/backup';
-
-async function downloadFile(page: Page, buttonName: string): Promise<Buffer> {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
-  return readFileSync(await download.path());
-}
+import { openBackupScreen } from '../navigationSteps';
+import { downloadFile, expectText, openPreview, pressButton, selectFiles, test } from '../preview';
 
 async function downloadBackup(page: Page): Promise<Buffer> {
   await openBackupScreen(page);
@@ -27,13 +21,11 @@ function readArchive(archive: Buffer) {
   };
 }
 
-test('backup ZIP restores identical records and photos on a fresh install', async ({ page, browser }) => {
-  const sourcePage = await browser.newPage();
-  await sourcePage.routeWebSocket(/.*/, () => {});
-  await openPreview(sourcePage);
-  const archive = await downloadBackup(sourcePage);
-  await sourcePage.close();
+test('backup ZIP restores identical records and photos on a fresh install', async ({ page }) => {
+  await openPreview(page);
+  const archive = await downloadBackup(page);
 
+  // Each pourCount has its own storage.
   await openPreview(page, { pourCount: 0 });
   await pressButton(page, 'Restore from a backup');
   await selectFiles(page, 'Choose a backup', {

@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { test } from './preview';
-import { openScreenState } from './screenState';
-import { SCREEN_STATES } from './screenStates';
+import { test } from '../preview';
+import { expectScreenState, openScreenState } from '../screenState';
+import { SCREEN_STATES } from '../screenStates';
 
 // react-native-web removes the dialog role from a modal while another modal covers it.
 const COVERED_MODAL = '[aria-modal]:not([role])';
@@ -12,6 +12,8 @@ for (const state of SCREEN_STATES) {
     await openScreenState(page, state);
 
     const { violations } = await new AxeBuilder({ page }).exclude(COVERED_MODAL).analyze();
+    // Fails if the state ended during the analysis.
+    await expectScreenState(page, state);
 
     const severeViolations = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openPreview, pressButton, pressControl, test } from './preview';
+import { openPreview, pressButton, test } from '../preview';
 
 test('a purchase still unlocks the app after a reload with the store unreachable', async ({ page }) => {
   await openPreview(page, { entitlementStatus: null });
@@ -9,15 +9,4 @@ test('a purchase still unlocks the app after a reload with the store unreachable
   await openPreview(page, { entitlementStatus: null, billingMode: 'unreachable' });
 
   await expect(page.getByRole('heading', { name: 'Gallery' })).toBeVisible();
-});
-
-test('a changed currency is retained after a reload', async ({ page }) => {
-  await openPreview(page);
-  await pressControl(page, 'tab', 'Settings');
-  await page.getByRole('combobox', { name: 'Currency' }).selectOption('EUR');
-
-  await page.reload();
-  await pressControl(page, 'tab', 'Settings');
-
-  await expect(page.getByRole('combobox', { name: 'Currency' })).toHaveValue('EUR');
 });

@@ -1,9 +1,18 @@
 import { expect, type Page } from '@playwright/test';
-import { enterText, expectText, openPreview, pressButton, pressControl, test } from './preview';
-import { addPaints, fillMix, pressRow, submitSheet } from './recipeSteps';
-import { openWizardAtStep } from './wizardSteps';
+import { countTaps, dragElement } from '../gestures';
+import {
+  enterText,
+  expectText,
+  getButton,
+  openPreview,
+  pressButton,
+  pressControl,
+  pressRow,
+  test,
+} from '../preview';
+import { addPaints, fillMix, submitSheet } from '../recipeSteps';
+import { openWizardAtStep } from '../wizardSteps';
 
-const LONG_PRESS_MS = 500;
 const WINDOW_SIZES = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
@@ -40,16 +49,6 @@ async function expectSavedRows(page: Page, rows: string[]) {
   });
 }
 
-async function dragRow(page: Page, name: string, distance: number) {
-  const handle = page.getByRole('button', { name: `Move ${name}` });
-  const { x, y, width, height } = await handle.boundingBox();
-  await handle.hover();
-  await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_MS);
-  await page.mouse.move(x + width / 2, y + height / 2 + distance, { steps: 20 });
-  await page.mouse.up();
-}
-
 async function expectRowOrder(page: Page, names: string[]) {
   const handles = page.getByRole('button', { name: /^Move / });
   await expect
@@ -61,33 +60,29 @@ test('a five-color pour with a medium and an additive in each cup takes at most 
   page,
 }) => {
   await openPreview(page);
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
-    return state;
+
+  const tapCount = await countTaps(page, async () => {
+    await openWizardAtStep(page, 'basics');
+    await pressControl(page, 'textbox', 'Title');
+    await page.keyboard.type('Lagoon');
+    await pressButton(page, '4 stars');
+    await pressButton(page, 'Next');
+    await pressControl(page, 'radio', /^Dutch pour/);
+    await pressButton(page, 'Next');
+    await addPaints(page, ['Titanium White', 'Cobalt Teal', 'Gold', 'Phthalo Blue', 'Dioxazine Purple']);
+    await pressButton(page, 'Medium');
+    await pressRow(page, 'Floetrol');
+    await submitSheet(page);
+    await pressButton(page, 'Additive');
+    await pressRow(page, 'Silicone oil');
+    await submitSheet(page);
+    await expectSavedRows(page, [
+      'Dioxazine Purple Liquitex Basics 1 part',
+      'Floetrol Per 1 part paint 2 parts',
+      'Silicone oil In each cup 2 drops',
+    ]);
   });
 
-  await openWizardAtStep(page, 'basics');
-  await pressControl(page, 'textbox', 'Title');
-  await page.keyboard.type('Lagoon');
-  await pressButton(page, '4 stars');
-  await pressButton(page, 'Next');
-  await pressControl(page, 'radio', /^Dutch pour/);
-  await pressButton(page, 'Next');
-  await addPaints(page, ['Titanium White', 'Cobalt Teal', 'Gold', 'Phthalo Blue', 'Dioxazine Purple']);
-  await pressButton(page, 'Medium');
-  await pressRow(page, 'Floetrol');
-  await submitSheet(page);
-  await pressButton(page, 'Additive');
-  await pressRow(page, 'Silicone oil');
-  await submitSheet(page);
-  await expectSavedRows(page, [
-    'Dioxazine Purple Liquitex Basics 1 part',
-    'Floetrol Per 1 part paint 2 parts',
-    'Silicone oil In each cup 2 drops',
-  ]);
-
-  const { tapCount } = await counter.jsonValue();
   expect(tapCount).toBeGreaterThan(0);
   expect(tapCount).toBeLessThanOrEqual(30);
 });
@@ -117,16 +112,14 @@ test('records a 2 oz white base with the same white in two tinted mixes', async 
     ['Sea foam', 'Cobalt Teal'],
     ['Champagne', 'Gold'],
   ]) {
-    await page
-      .getByRole('button', { name: /^Titanium White/ })
+    await getButton(page, /^Titanium White/)
       .first()
       .click();
     await pressButton(page, 'Also use in a mix');
     await fillMix(page, mixName, [tint]);
     await submitSheet(page, 'Link');
   }
-  await page
-    .getByRole('button', { name: /^Titanium White/ })
+  await getButton(page, /^Titanium White/)
     .first()
     .click();
   await submitAmount(page, '2', 'oz');
@@ -174,7 +167,7 @@ test('records 1 tbsp of paint to 1 cup of medium', async ({ page }) => {
 
 test('dragging a line reorders the recipe', async ({ page }) => {
   await startRecipe(page, ['Titanium White', 'Cobalt Teal', 'Gold']);
-  await dragRow(page, 'Titanium White', 150);
+  await dragElement(getButton(page, 'Move Titanium White'), { y: 150 });
   await expectRowOrder(page, ['Cobalt Teal', 'Gold', 'Titanium White']);
 });
 
@@ -182,7 +175,7 @@ test('dragging a mix moves all of its lines', async ({ page }) => {
   await startRecipe(page, ['Gold']);
   await pressButton(page, 'Earlier mix');
   await submitSheet(page, /^Deep sea/);
-  await dragRow(page, 'Deep sea', -90);
+  await dragElement(getButton(page, 'Move Deep sea'), { y: -90 });
   await expectRowOrder(page, ['Deep sea', 'Phthalo Blue', "Payne's Gray", 'Gold']);
 });
 
@@ -225,6 +218,6 @@ for (const size of WINDOW_SIZES) {
     await expect(async () => {
       await page.mouse.wheel(0, 30_000);
       await expect(lastRow).toBeInViewport({ ratio: 1, timeout: 1000 });
-    }).toPass({ timeout: 30_000 });
+    }).toPass();
   });
 }

@@ -1,41 +1,39 @@
 import type { Page } from '@playwright/test';
-import { enterText, expectText, pressButton, pressControl } from '../preview';
+import { waitForAnimations } from '../animations';
+import { executeSql } from '../database';
+import { openTab } from '../navigationSteps';
+import { editPaint, openPaint } from '../paintSteps';
+import { enterText, expectText, getButton, pressButton, pressRow } from '../preview';
+import { createReadStates } from '../readStates';
 import type { ScreenState } from '../screenState';
-import { TAG_STATES, TECHNIQUE_STATES } from './libraryManagers';
-import { createReadStates, rejectReads, suspendReads } from './libraryReadStates';
 
 const LONGEST_COLOR_NAME = 'Iridescent Quinacridone Nickel Azo Gold, Coarse, Studio Size';
 const LONGEST_BRAND = 'The Very Small Batch Handmade Fluid Acrylic Color Company Co';
 
 function openPaints(page: Page): Promise<void> {
-  return pressControl(page, 'tab', 'Paints');
+  return openTab(page, 'Paints');
 }
 
-async function openPaint(page: Page, colorName: string): Promise<void> {
+async function openLoadedPaints(page: Page): Promise<void> {
   await openPaints(page);
-  await enterText(page, 'Search paints', colorName);
-  await pressButton(page, new RegExp(`^${colorName}`));
-}
-
-/** Opens the edit sheet of `colorName`, and enters `fieldTexts`, whose keys are field labels. */
-export async function editPaint(page: Page, colorName: string, fieldTexts = {}): Promise<void> {
-  await openPaint(page, colorName);
-  await page.getByRole('heading', { name: colorName }).waitFor();
-  await pressButton(page, 'Edit');
-  for (const [label, text] of Object.entries(fieldTexts)) await enterText(page, label, text);
+  await expectText(page, '21 colors');
 }
 
 const PAINT_LIST_STATES: ScreenState[] = [
-  { name: 'library-paints', isMainState: true, runSteps: openPaints, expectedText: '21 colors' },
-  ...createReadStates('Paints', openPaints),
+  { name: 'paints', isMainState: true, runSteps: openPaints, expectedText: '21 colors' },
+  ...createReadStates({
+    name: 'paints',
+    errorText: 'We couldn’t load your paints',
+    openScreen: openPaints,
+  }),
   {
-    name: 'library-paints-empty',
+    name: 'paints-empty',
     parameters: { pourCount: 0 },
     runSteps: openPaints,
     expectedText: 'Your paints gather here',
   },
   {
-    name: 'library-paints-no-matches',
+    name: 'paints-no-matches',
     async runSteps(page) {
       await openPaints(page);
       await enterText(page, 'Search paints', 'vermilion');
@@ -43,7 +41,7 @@ const PAINT_LIST_STATES: ScreenState[] = [
     expectedText: 'No paints match',
   },
   {
-    name: 'library-paints-link-failed',
+    name: 'paints-link-failed',
     async runSteps(page) {
       await page.evaluate(() => {
         previewServices.linking.openUrl = () => Promise.reject(new Error('Injected link failure'));
@@ -57,40 +55,36 @@ const PAINT_LIST_STATES: ScreenState[] = [
 
 const PAINT_DETAIL_STATES: ScreenState[] = [
   {
-    name: 'library-paint-detail',
+    name: 'paint-detail',
     isMainState: true,
     runSteps: page => openPaint(page, 'Cobalt Teal'),
     expectedText: 'Golden · #22B2AC',
   },
+  ...createReadStates({
+    name: 'paint',
+    errorText: 'We couldn’t load this paint',
+    openParentScreen: openLoadedPaints,
+    openScreen: page => pressRow(page, 'Titanium White'),
+  }),
   {
-    name: 'library-paint-loading',
+    name: 'paint-missing',
     async runSteps(page) {
-      await openPaints(page);
-      await expectText(page, '21 colors');
-      await suspendReads(page);
-      await pressButton(page, /^Titanium White/);
-      await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+      await openLoadedPaints(page);
+      await enterText(page, 'Search paints', 'Naples Yellow');
+      await getButton(page, /^Titanium White/).waitFor({ state: 'hidden' });
+      await expectText(page, 'Naples Yellow');
+      await executeSql(page, ["DELETE FROM paint WHERE color_name = 'Naples Yellow'"]);
+      await pressRow(page, 'Naples Yellow');
     },
-    // The only text in this state is the glyph of the Back icon.
-    expectedText: /./,
+    expectedText: 'This paint is gone',
   },
   {
-    name: 'library-paint-load-failed',
-    async runSteps(page) {
-      await openPaints(page);
-      await expectText(page, '21 colors');
-      await rejectReads(page);
-      await pressButton(page, /^Titanium White/);
-    },
-    expectedText: 'We couldn’t load this paint',
-  },
-  {
-    name: 'library-paint-unused',
+    name: 'paint-unused',
     runSteps: page => openPaint(page, 'Naples Yellow'),
     expectedText: 'Not in any pour',
   },
   {
-    name: 'library-paint-delete',
+    name: 'paint-delete',
     async runSteps(page) {
       await openPaint(page, 'Naples Yellow');
       await pressButton(page, 'Delete paint');
@@ -98,7 +92,7 @@ const PAINT_DETAIL_STATES: ScreenState[] = [
     expectedText: 'Delete this paint?',
   },
   {
-    name: 'library-paint-long-text-no-swatch',
+    name: 'paint-long-text-no-swatch',
     async runSteps(page) {
       await editPaint(page, 'Mars Black', {
         'Color name': LONGEST_COLOR_NAME,
@@ -110,7 +104,7 @@ const PAINT_DETAIL_STATES: ScreenState[] = [
     expectedText: 'Add a swatch',
   },
   {
-    name: 'library-paint-edit',
+    name: 'paint-edit',
     isMainState: true,
     async runSteps(page) {
       await editPaint(page, 'Cobalt Teal', { 'Color name': 'Co' });
@@ -119,7 +113,7 @@ const PAINT_DETAIL_STATES: ScreenState[] = [
     expectedText: 'Hide picker',
   },
   {
-    name: 'library-paint-edit-invalid',
+    name: 'paint-edit-invalid',
     async runSteps(page) {
       await editPaint(page, 'Cobalt Teal', {
         'Color name': '',
@@ -132,7 +126,17 @@ const PAINT_DETAIL_STATES: ScreenState[] = [
     expectedText: 'Only web links work here',
   },
   {
-    name: 'library-paint-merge',
+    name: 'paint-edit-discard',
+    async runSteps(page) {
+      await editPaint(page, 'Cobalt Teal', { 'Color name': 'Lagoon' });
+      await waitForAnimations(page);
+      // Escape calls the onRequestClose of a modal, as Android Back does.
+      await page.keyboard.press('Escape');
+    },
+    expectedText: 'Discard your changes?',
+  },
+  {
+    name: 'paint-merge',
     async runSteps(page) {
       await editPaint(page, 'Cobalt Teal', { 'Color name': 'phthalo blue' });
       await pressButton(page, 'Save');
@@ -141,9 +145,4 @@ const PAINT_DETAIL_STATES: ScreenState[] = [
   },
 ];
 
-export const LIBRARY_STATES = [
-  ...PAINT_LIST_STATES,
-  ...PAINT_DETAIL_STATES,
-  ...TECHNIQUE_STATES,
-  ...TAG_STATES,
-];
+export const PAINT_STATES = [...PAINT_LIST_STATES, ...PAINT_DETAIL_STATES];

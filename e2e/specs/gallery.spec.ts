@@ -1,14 +1,14 @@
 import { expect, type Page } from '@playwright/test';
-import { enterText, expectText, openPreview, pressButton, pressControl, test } from './preview';
-import { modifyDatabase, scrollGridToEnd } from './states/gallery';
+import { waitForAnimations } from '../animations';
+import { executeSqlAndReload } from '../database';
+import { getPourCards, openPour, scrollGridToEnd, searchPours } from '../gallerySteps';
+import { openTab } from '../navigationSteps';
+import { enterText, expectText, openPreview, pressButton, pressControl, test } from '../preview';
+import { openWizardAtStep } from '../wizardSteps';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const TABLET_SIZE = { width: 1180, height: 820 };
 const MAX_MOUNTED_CARD_COUNT = 40;
-
-function getCards(page: Page, name: string | RegExp = /\d stars?/) {
-  return page.getByTestId('pour-grid').getByRole('button', { name });
-}
 
 function getScrollOffset(page: Page): Promise<number> {
   return page.getByTestId('pour-grid').evaluate(grid => grid.scrollTop);
@@ -16,9 +16,21 @@ function getScrollOffset(page: Page): Promise<number> {
 
 async function openScrolledGallery(page: Page): Promise<void> {
   await openPreview(page, { pourCount: 300 });
-  await getCards(page).first().waitFor();
+  await getPourCards(page).first().waitFor();
+  await waitForAnimations(page);
   await scrollGridToEnd(page);
   expect(await getScrollOffset(page)).toBeGreaterThan(0);
+}
+
+async function logPourAndReturn(page: Page, title: string): Promise<void> {
+  await openWizardAtStep(page, 'basics');
+  await enterText(page, 'Title', title);
+  await pressButton(page, '4 stars');
+  await pressButton(page, 'Next');
+  await pressControl(page, 'radio', /^Dutch pour/);
+  await pressButton(page, 'Save');
+  await page.getByRole('heading', { name: title }).waitFor();
+  await pressButton(page, 'Back');
 }
 
 test('gallery search retains focus through results, no results and a scroll reset', async ({ page }) => {
@@ -29,7 +41,7 @@ test('gallery search retains focus through results, no results and a scroll rese
   await page.keyboard.type('bloomx');
   await expectText(page, 'No pours match');
   await page.keyboard.press('Backspace');
-  await getCards(page).first().waitFor();
+  await getPourCards(page).first().waitFor();
 
   await expect(searchField).toBeFocused();
   await expect(searchField).toHaveValue('bloom');
@@ -44,49 +56,49 @@ test('gallery filters of different categories narrow the grid together', async (
 
   await pressButton(page, 'Apply');
 
-  await expect(getCards(page)).toHaveCount(2);
-  await expect(getCards(page, /^(Reef|Tidal Drift), 5 stars, Sold$/)).toHaveCount(2);
+  await expect(getPourCards(page)).toHaveCount(2);
+  await expect(getPourCards(page, /^(Reef|Tidal Drift), 5 stars, Sold$/)).toHaveCount(2);
 });
 
 test('gallery mounts a bounded number of cards while scrolling through 1,000 pours', async ({ page }) => {
+  test.slow();
   await openPreview(page, { pourCount: 1000 });
-  await modifyDatabase(page, [
+  await executeSqlAndReload(page, [
     `UPDATE pour SET title = 'Oldest pour', pour_date = '2001-01-01' WHERE row_id = 1`,
   ]);
   const cardCounts: number[] = [];
 
   await expect(async () => {
     await scrollGridToEnd(page);
-    cardCounts.push(await getCards(page).count());
-    expect(await getCards(page, /^Oldest pour/).count()).toBe(1);
+    cardCounts.push(await getPourCards(page).count());
+    expect(await getPourCards(page, /^Oldest pour/).count()).toBe(1);
   }).toPass({ intervals: [50] });
 
   expect(Math.max(...cardCounts)).toBeLessThanOrEqual(MAX_MOUNTED_CARD_COUNT);
 });
 
-test('gallery displays a new pour that the search and scroll offset would hide', async ({ page }) => {
+test('gallery displays a new pour that the search would hide', async ({ page }) => {
   await openPreview(page, { pourCount: 300 });
-  await enterText(page, 'Search pours', 'blue');
+  await searchPours(page, 'blue');
   await expectText(page, /\d of 300/);
-  await scrollGridToEnd(page);
 
-  await pressButton(page, 'Log a pour');
-  await pressButton(page, 'Next');
-  await enterText(page, 'Title', 'Fresh Lava');
-  await pressButton(page, '4 stars');
-  await pressButton(page, 'Next');
-  await pressControl(page, 'radio', /^Dutch pour/);
-  await pressButton(page, 'Save');
-  await page.getByRole('heading', { name: 'Fresh Lava' }).waitFor();
-  await pressButton(page, 'Back');
+  await logPourAndReturn(page, 'Fresh Lava');
 
-  await expect(getCards(page, /^Fresh Lava/)).toBeInViewport({ ratio: 1 });
+  await expect(getPourCards(page, /^Fresh Lava/)).toBeInViewport({ ratio: 1 });
+});
+
+test('gallery displays a new pour that the scroll offset would hide', async ({ page }) => {
+  await openScrolledGallery(page);
+
+  await logPourAndReturn(page, 'Fresh Lava');
+
+  await expect(getPourCards(page, /^Fresh Lava/)).toBeInViewport({ ratio: 1 });
 });
 
 test('gallery retains the selected pour when the window is resized', async ({ page }) => {
   await page.setViewportSize(TABLET_SIZE);
   await openPreview(page);
-  await getCards(page, /^Wildflower/).click();
+  await openPour(page, 'Wildflower');
 
   await page.setViewportSize(PHONE_SIZE);
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
@@ -98,17 +110,17 @@ test('gallery retains the selected pour when the window is resized', async ({ pa
 
 test('gallery lists the pours of a pressed Insights bar', async ({ page }) => {
   await openPreview(page);
-  await pressControl(page, 'tab', 'Insights');
+  await openTab(page, 'Insights');
 
   await pressButton(page, /^Swipe, .* from 2 pours$/);
 
   await expect(page.getByRole('button', { name: 'Remove Swipe' })).toBeVisible();
-  await expect(getCards(page)).toHaveCount(2);
+  await expect(getPourCards(page)).toHaveCount(2);
 });
 
 test('gallery starts at the top for a query that another tab sets', async ({ page }) => {
   await openScrolledGallery(page);
-  await pressControl(page, 'tab', 'Insights');
+  await openTab(page, 'Insights');
 
   await page
     .getByRole('button', { name: /from \d\d+ pours$/ })
