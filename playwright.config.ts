@@ -24,6 +24,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: 'screenBenchmark.ts', timeout: 600_000 },
   ],
   use: {
     baseURL: PREVIEW_URL ?? `http://localhost:${PORT}`,

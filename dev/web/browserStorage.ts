@@ -1,4 +1,4 @@
-import { createStore, del, entries, get, set } from 'idb-keyval';
+import { createStore, del, entries, get, set, setMany } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { KeyValueStorage } from '../../src/services/keyValueStorage';
@@ -7,15 +7,22 @@ import type { FaultInjector } from '../faultInjector';
 import { createMemoryFileSystem, type MemoryFileSystem } from '../memoryFileSystem';
 import { createSqlJsDriver, type SqlJsDriver } from '../sqlJsDriver';
 import { createObjectUrl } from './browserFiles';
+import { recordPreviewOverhead } from './previewOverhead';
 import { previewParameters } from './previewParameters';
 
 // Each pourCount has its own storage.
 const STORAGE_NAME = `logbook-${previewParameters.pourCount ?? 'sample'}`;
 const DATABASE_KEY = 'file';
 
-/** Saves the whole database file to IndexedDB after each transaction. */
+interface BrowserFileSystem extends MemoryFileSystem {
+  /** Saves the files moved into the document directory since the last call, in one IndexedDB transaction. */
+  persistFiles(): Promise<void>;
+}
+
+/** After each transaction, saves the new files of `fileSystem` and the whole database file to IndexedDB. */
 export async function loadBrowserDatabase(
   faults: FaultInjector,
+  fileSystem: BrowserFileSystem,
 ): Promise<{ database: SqlJsDriver; isNewDatabase: boolean }> {
   const store = createStore(`${STORAGE_NAME}-database`, 'database');
   const [sqlJs, databaseFile] = await Promise.all([
@@ -27,17 +34,20 @@ export async function loadBrowserDatabase(
     ...driver,
     async executeTransaction(statements) {
       await driver.executeTransaction(statements);
+      const startTime = performance.now();
+      await fileSystem.persistFiles();
       await set(DATABASE_KEY, driver.exportDatabase(), store);
+      recordPreviewOverhead(startTime);
     },
   };
   return { database, isNewDatabase: !databaseFile };
 }
 
-/** Photos enter the document directory through moveFile, which also saves them to IndexedDB. */
-export async function loadBrowserFileSystem(faults: FaultInjector): Promise<MemoryFileSystem> {
+export async function loadBrowserFileSystem(faults: FaultInjector): Promise<BrowserFileSystem> {
   const store = createStore(`${STORAGE_NAME}-files`, 'files');
   const fileSystem = createMemoryFileSystem(faults);
   const urlsByContents = new WeakMap<Uint8Array, string>();
+  const pendingFiles = new Map<string, Uint8Array>();
   for (const [path, contents] of await entries<string, Uint8Array>(store)) fileSystem.addFile(path, contents);
 
   return {
@@ -53,12 +63,18 @@ export async function loadBrowserFileSystem(faults: FaultInjector): Promise<Memo
     async moveFile(sourcePath, destinationPath) {
       await fileSystem.moveFile(sourcePath, destinationPath);
       if (destinationPath.startsWith(fileSystem.documentDirectory)) {
-        await set(destinationPath, fileSystem.readFile(destinationPath), store);
+        pendingFiles.set(destinationPath, fileSystem.readFile(destinationPath));
       }
     },
     async deletePath(path) {
       await fileSystem.deletePath(path);
+      pendingFiles.delete(path);
       await del(path, store);
+    },
+    async persistFiles() {
+      const files = [...pendingFiles];
+      pendingFiles.clear();
+      await setMany(files, store);
     },
   };
 }

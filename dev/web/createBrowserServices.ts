@@ -33,10 +33,9 @@ export async function createBrowserServices(): Promise<MemoryServices> {
   const faults = createFaultInjector();
   const clock = { getTimestamp: () => Date.now() };
   const keyValueStorage = createBrowserKeyValueStorage(faults);
-  const [{ database, isNewDatabase }, fileSystem] = await Promise.all([
-    loadBrowserDatabase(faults),
-    loadBrowserFileSystem(faults),
-  ]);
+  const fileSystem = await loadBrowserFileSystem(faults);
+  const { database, isNewDatabase } = await loadBrowserDatabase(faults, fileSystem);
+  const photoStorage = createPhotoStorage(fileSystem, createCanvasImageEncoder(fileSystem));
 
   if (entitlementStatus === 'active') await seedActiveEntitlement({ keyValueStorage, clock });
   // The fake store starts from the cached entitlement, so a purchase survives a reload.
@@ -60,7 +59,11 @@ export async function createBrowserServices(): Promise<MemoryServices> {
     },
     locale: getBrowserLocale(),
     photoPicker: createBrowserPhotoPicker(photoPermission === 'denied'),
-    photoStorage: createPhotoStorage(fileSystem, createCanvasImageEncoder(fileSystem)),
+    photoStorage: {
+      ...photoStorage,
+      importPhoto: (sourceUri, photoId) =>
+        photoStorage.importPhoto(sourceUri, photoId).finally(fileSystem.persistFiles),
+    },
     sharing: createBrowserSharing(fileSystem),
     systemAppearance: { setAppearance() {} },
     wakeLock: { acquireLock: () => () => {} },

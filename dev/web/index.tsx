@@ -10,6 +10,7 @@ import titleFont from '../../src/assets/fonts/Fraunces-SemiBold.ttf';
 import { fontFamilies } from '../../src/theme/typography';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserServices } from './createBrowserServices';
+import { recordPreviewOverhead } from './previewOverhead';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider';
 
 const nativeComponents = { DatePicker: BrowserDatePicker, SafeAreaProvider: PreviewSafeAreaProvider };
@@ -24,6 +25,8 @@ const FONTS = {
 
 async function startPreview() {
   const [services] = await Promise.all([createBrowserServices(), loadAsync(FONTS)]);
+  // Covers the bundle, the fonts, the database file and the sample photos, from the start of navigation.
+  recordPreviewOverhead(0);
   // Browser tests and the console inject faults through this global.
   Object.assign(window, { previewServices: services });
   registerRootComponent(() => <App services={services} nativeComponents={nativeComponents} />);
