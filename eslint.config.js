@@ -29,7 +29,7 @@ const SPLIT_VIEW_IMPORTS = {
 const screenZones = readdirSync(`${__dirname}/src/screens`).map(directory => ({
   target: `./src/screens/${directory}`,
   from: './src/screens',
-  except: [directory, 'shared', ...(SPLIT_VIEW_IMPORTS[directory] ?? [])],
+  except: [...new Set([directory, 'shared']), ...(SPLIT_VIEW_IMPORTS[directory] ?? [])],
   message: 'Move code that several screens use to src/components or src/screens/shared.',
 }));
 

@@ -7,7 +7,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../../dev/testing/renderApp';
-import * as recipeLineRowModule from '../../../components/RecipeLineRow';
+import * as recipeLineRowModule from '../../../components/recipe/RecipeLineRow';
 import { listPaints } from '../../../database/paintRepository';
 import { createRange } from '../../../utils/arrays';
 
