@@ -20,6 +20,7 @@ import {
   startNewDraft,
   startRepeatDraft,
 } from './draftThunks';
+import { selectGalleryQuery, setSearchText } from './gallerySlice';
 import { createStore } from './store';
 
 jest.useFakeTimers();
@@ -41,7 +42,13 @@ async function createFixture() {
     services.photoPicker.selectPhotos = jest.fn(async () => ({ status: 'selected', uris }));
     return dispatch(addDraftPhotos('library', onProgress));
   }
-  return { services, dispatch, addLibraryPhotos, getDraft: () => selectDraftSession(getState()).draft };
+  return {
+    services,
+    dispatch,
+    getState,
+    addLibraryPhotos,
+    getDraft: () => selectDraftSession(getState()).draft,
+  };
 }
 
 describe('startNewDraft', () => {
@@ -100,6 +107,22 @@ describe('saveDraft', () => {
     dispatch(updateDraft({ title: 'Reef' }));
     await dispatch(saveDraft());
     expect(await listStoredPours(services)).toMatchObject([{ title: 'Reef', sale: storedPour.sale }]);
+  });
+
+  it('clears the gallery search after a new pour', async () => {
+    const { dispatch, getState } = await createFixture();
+    dispatch(setSearchText('ocean'));
+    await dispatch(startNewDraft());
+    dispatch(updateDraft({ title: 'Reef', rating: 4, techniqueId: 'bloom' }));
+    await dispatch(saveDraft());
+    expect(selectGalleryQuery(getState()).searchText).toBe('');
+  });
+
+  it('retains the gallery search after an edit', async () => {
+    const { dispatch, getState } = await createFixture();
+    dispatch(setSearchText('ocean'));
+    await dispatch(saveDraft());
+    expect(selectGalleryQuery(getState()).searchText).toBe('ocean');
   });
 
   it('deletes the files of a stored photo that was removed', async () => {
