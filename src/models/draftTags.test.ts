@@ -39,6 +39,18 @@ describe('confirmTagText', () => {
     expect(confirmTagText({ tags: [], tagText: ' ete ' }, [storedTag], createId).tags).toEqual([storedTag]);
   });
 
+  it.each([
+    ['#ocean #blue, Ocean, #ocean, ocean; gift', ['ocean', 'blue', 'gift']],
+    ['#ocean#blue #2026', ['ocean', 'blue', '2026']],
+    ['study #2 #blue', ['study #2', 'blue']],
+  ])('splits %j', (tagText, expectedNames) => {
+    expect(getNames(confirmTagText({ tags: [], tagText }, [], createId).tags)).toEqual(expectedNames);
+  });
+
+  it.each(['study #2', 'study # 2', '#1 seller', 'C# minor'])('retains %j as one name', tagText => {
+    expect(getNames(confirmTagText({ tags: [], tagText }, [], createId).tags)).toEqual([tagText]);
+  });
+
   it('ignores blank names', () => {
     expect(confirmTagText({ tags: [], tagText: ' , ' }, [], createId)).toEqual({ tags: [], tagText: '' });
   });
@@ -50,7 +62,7 @@ describe('confirmTagText', () => {
 });
 
 describe('confirmSeparatedTags', () => {
-  it.each(['ocean, gold, met', 'ocean\ngold\nmet', 'ocean，gold、met'])(
+  it.each(['ocean, gold, met', 'ocean\ngold\nmet', 'ocean，gold、met', 'ocean; gold；met'])(
     'confirms all but the last name in %j',
     tagText => {
       expect(confirmSeparatedTags({ tags: [], tagText }, [], createId)).toMatchObject({
@@ -79,6 +91,10 @@ describe('getTagSuggestions', () => {
       'comet',
       'Métallic',
     ]);
+  });
+
+  it('matches a hashtag by its name', () => {
+    expect(getNames(getTagSuggestions({ tags: [], tagText: '#oce' }, storedTags))).toEqual(['ocean']);
   });
 
   it('omits the tags of the pour', () => {

@@ -3,18 +3,26 @@ import type { PourDraft } from './draft';
 import { TEXT_RULES, validateText } from './fields';
 import { MAX_TAG_COUNT, type Tag, type TagSummary } from './tag';
 
-// The Latin, full-width, ideographic and Arabic commas, and a pasted line break.
-const TAG_SEPARATOR = /[,，、،\n]/;
+// The Latin, full-width, ideographic and Arabic commas and semicolons, and a pasted line break.
+const TAG_SEPARATOR = /[,，、،;；؛\n]/;
+// Excludes a number sign before a digit, as in "study #2".
+const HASHTAG_PREFIX = /(?:^|\s)#(?=[^\d\s])/;
 const MAX_SUGGESTION_COUNT = 8;
 
 export type TagInput = Pick<PourDraft, 'tags' | 'tagText'>;
 export type TagErrorCode = 'tooLong' | 'tooMany';
 
+/** Text that starts with a hashtag is a list of hashtags, in which "#2026" is also one. */
+function splitHashtags(text: string): string[] {
+  const isHashtagList = text.trimStart().search(HASHTAG_PREFIX) === 0;
+  return text.split(isHashtagList ? '#' : HASHTAG_PREFIX);
+}
+
 /** Returns the distinct names in `tagText` that are not in `tags`, each in its first spelling. */
 function getNewTagNames({ tags, tagText }: TagInput): string[] {
   const usedKeys = new Set(tags.map(tag => normalizeText(tag.name)));
   const names: string[] = [];
-  for (const name of tagText.split(TAG_SEPARATOR).map(collapseWhitespace)) {
+  for (const name of tagText.split(TAG_SEPARATOR).flatMap(splitHashtags).map(collapseWhitespace)) {
     const key = normalizeText(name);
     if (key !== '' && !usedKeys.has(key)) names.push(name);
     usedKeys.add(key);
@@ -53,7 +61,7 @@ export function confirmSeparatedTags(input: TagInput, storedTags: Tag[], createI
 
 /** Returns the `storedTags` that contain `tagText` and are not in `tags`, most used first. */
 export function getTagSuggestions({ tags, tagText }: TagInput, storedTags: TagSummary[]): TagSummary[] {
-  const searchKey = normalizeText(tagText);
+  const searchKey = normalizeText(tagText).replace(/^#/, '');
   const usedKeys = tags.map(tag => normalizeText(tag.name));
   return storedTags
     .filter(tag => {

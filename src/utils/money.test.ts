@@ -9,6 +9,7 @@ describe('parsePrice', () => {
     ['19.99', 'USD', 1999],
     ['45,50', 'EUR', 4550],
     ['5000', 'JPY', 5000],
+    ['5000.-', 'JPY', 5000],
     ['1,200', 'USD', 120000],
     ['1.234', 'KWD', 1234],
     [' 0 ', 'USD', 0],
@@ -28,6 +29,16 @@ describe('parsePrice', () => {
     ['Rs.50', 'PKR', 5000],
   ])('accepts the symbol or code in %j for %s', (text, currency, expected) => {
     expect(parsePrice(text, currency, US_LOCALE)).toEqual({ isValid: true, value: expected });
+  });
+
+  it.each([
+    ['120,-', 12000],
+    ['120.–', 12000],
+    ['120,-- €', 12000],
+    ['1.200,-', 120000],
+  ])('parses the dash in %j as zero decimals in every locale', (text, expected) => {
+    const prices = [US_LOCALE, GERMAN_LOCALE].map(locale => parsePrice(text, 'EUR', locale).value);
+    expect(prices).toEqual([expected, expected]);
   });
 
   it('follows the locale for one separator before three digits', () => {

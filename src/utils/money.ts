@@ -11,6 +11,8 @@ export type PriceErrorCode = NumberErrorCode | 'currencyMismatch';
 // International English distinguishes currencies that share a sign, as in "US$" and "CA$".
 const INTERNATIONAL_LANGUAGE_TAG = 'en-001';
 const CURRENCY_SIGN_PATTERN = /[$¢-¥֏৳฿៛\u20a0-\u20c0＄￡￥￦]/;
+// German and Swiss prices use a dash for zero decimals, as in "120,-".
+const DASH_DECIMALS_PATTERN = /(\d[.,])[-–—]+$/;
 const ZERO_AND_SPACING_PATTERN = /[0\s\u200e\u200f]/g;
 
 function formatCurrencySymbol(
@@ -56,7 +58,10 @@ export function parsePrice(
 ): Result<number, PriceErrorCode> {
   const text = listCurrencyAffixes(currency, languageTag).reduce(removeAffix, input.trim().toUpperCase());
   const maxDecimalCount = getCurrencyDecimalCount(currency);
-  const result = parseNumber(text.toLowerCase(), { decimalSeparator, maxValue: MAX_PRICE, maxDecimalCount });
+  const numberText = text
+    .toLowerCase()
+    .replace(DASH_DECIMALS_PATTERN, (_match, prefix: string) => `${prefix}00`);
+  const result = parseNumber(numberText, { decimalSeparator, maxValue: MAX_PRICE, maxDecimalCount });
   if (result.isValid) return { isValid: true, value: Math.round(result.value * 10 ** maxDecimalCount) };
   const isOtherCurrency = result.errorCode === 'notNumber' && containsCurrency(text);
   return isOtherCurrency ? { isValid: false, errorCode: 'currencyMismatch' } : result;

@@ -33,13 +33,9 @@ export function TagField({ tags, tagText, errorCode, onChange }: TagFieldProps) 
   const [isFocused, setIsFocused] = useState(false);
   const suggestions = tags.length < MAX_TAG_COUNT ? getTagSuggestions({ tags, tagText }, storedTags) : [];
 
-  function addTags(text: string) {
-    onChange(confirmTagText({ tags, tagText: text }, storedTags, createId));
-  }
-
   function submitText() {
     if (tagText === '') Keyboard.dismiss();
-    else addTags(tagText);
+    else onChange(confirmTagText({ tags, tagText }, storedTags, createId));
   }
 
   return (
@@ -89,7 +85,7 @@ export function TagField({ tags, tagText, errorCode, onChange }: TagFieldProps) 
               icon="plus"
               label={name}
               accessibilityLabel={t('wizard.notes.addTag', { name })}
-              onPress={() => addTags(name)}
+              onPress={() => onChange({ tags: [...tags, { id, name }], tagText: '' })}
             />
           ))}
         </ChipGroup>
