@@ -1,7 +1,12 @@
 import { buildNonPaintLine, buildPaintLine, buildPour } from '../../dev/testing/builders';
 import { createTestDatabase } from '../../dev/testing/createTestDatabase';
 import { createRange } from '../utils/arrays';
-import { listRecentLines, listSavedMixes, MAX_SAVED_MIX_COUNT } from './recipeRepository';
+import {
+  listRecentLines,
+  listSavedHouseMediums,
+  listSavedMixes,
+  MAX_SAVED_MIX_COUNT,
+} from './recipeRepository';
 
 describe('listRecentLines', () => {
   const buildPourWithLines = (createdAt, lines) => buildPour({ createdAt, recipe: { lines, mixes: [] } });
@@ -12,9 +17,21 @@ describe('listRecentLines', () => {
     const pours = [
       buildPourWithLines(2, [floetrol]),
       buildPourWithLines(3, [glue]),
-      buildPourWithLines(1, [buildNonPaintLine({ label: 'Floetrol' })]),
+      buildPourWithLines(1, [buildNonPaintLine({ label: 'Floetrol', isPerCup: true })]),
     ];
     expect(await listRecentLines(await createTestDatabase({ pours }), 'medium')).toEqual([glue, floetrol]);
+  });
+
+  it('returns the latest line of a label in a mix, in each cup and outside both', async () => {
+    const lines = [{ mixId: 'mix' }, { isPerCup: true }, { isPerCup: false }].map(values =>
+      buildNonPaintLine(values),
+    );
+    const recipe = {
+      lines: [buildPaintLine({ mixId: 'mix' }), ...lines],
+      mixes: [{ id: 'mix', name: 'Activator' }],
+    };
+    const database = await createTestDatabase({ pours: [buildPour({ recipe })] });
+    expect(await listRecentLines(database, 'medium')).toEqual(lines);
   });
 
   it('returns only lines of the requested kind', async () => {
@@ -24,7 +41,7 @@ describe('listRecentLines', () => {
   });
 });
 
-describe('listSavedMixes', () => {
+describe('saved mixes', () => {
   function buildSavedMix(name) {
     return {
       mix: { id: 'mix', name },
@@ -50,6 +67,13 @@ describe('listSavedMixes', () => {
   it('omits the mixes older than the limit', async () => {
     const database = await createDatabaseWithMixes([buildSavedMix('Crème'), ...newerMixes]);
     expect(await listSavedMixes(database)).toEqual([...newerMixes].reverse());
+  });
+
+  it('lists only mixes without paint as house mediums, however old', async () => {
+    const lines = createRange(2).map(() => buildNonPaintLine({ mixId: 'mix' }));
+    const houseMedium = { ...buildSavedMix('Bloom base'), lines };
+    const database = await createDatabaseWithMixes([houseMedium, ...newerMixes]);
+    expect(await listSavedHouseMediums(database)).toEqual([houseMedium]);
   });
 
   it('finds a mix older than the limit by name', async () => {

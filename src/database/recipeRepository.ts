@@ -1,4 +1,4 @@
-import type { Mix, NonPaintKind, NonPaintLine, RecipeLine } from '../models/recipe';
+import type { NonPaintKind, NonPaintLine, SavedMix } from '../models/recipe';
 import { normalizeText } from '../utils/textNormalization';
 import {
   NON_PAINT_LINE_COLUMNS,
@@ -9,14 +9,14 @@ import {
   type RecipeLineRow,
 } from './recipeLineRows';
 import { selectRows, sql } from './sql';
-import type { SqlDriver } from './sqlDriver';
+import type { SqlDriver, SqlStatement } from './sqlDriver';
 
 export const MAX_SAVED_MIX_COUNT = 30;
 
-/** The ids are those of the pour that contains the mix. */
-export type SavedMix = { mix: Mix; lines: RecipeLine[] };
-
-/** Returns the most recently logged line of each distinct label, including the empty label, latest first. */
+/**
+ * For each distinct label, including the empty label, returns its most recently logged line in a mix, in each
+ * cup and outside both. The latest line is first.
+ */
 export async function listRecentLines(database: SqlDriver, kind: NonPaintKind): Promise<NonPaintLine[]> {
   // With a single MAX aggregate, SQLite takes the other result columns from the row that has the maximum.
   const rows = await selectRows<NonPaintLineRow>(
@@ -26,7 +26,7 @@ export async function listRecentLines(database: SqlDriver, kind: NonPaintKind): 
             FROM recipe_line
             JOIN pour ON pour.row_id = pour_row_id
            WHERE kind = ${kind} AND label_key IS NOT NULL
-           GROUP BY label_key)
+           GROUP BY label_key, is_per_cup, mix_id IS NULL)
         SELECT ${NON_PAINT_LINE_COLUMNS}
           FROM latest
           JOIN recipe_line AS line USING (pour_row_id, position)
@@ -35,19 +35,16 @@ export async function listRecentLines(database: SqlDriver, kind: NonPaintKind): 
   return rows.map(toNonPaintLine);
 }
 
-/**
- * Returns the most recently logged mix of each distinct name that contains `searchText`, latest first.
- * The result has at most MAX_SAVED_MIX_COUNT items.
- */
-export async function listSavedMixes(database: SqlDriver, searchText = ''): Promise<SavedMix[]> {
+/** Returns the most recently logged mix of each distinct name, if it satisfies `condition`, latest first. */
+async function selectLatestMixes(database: SqlDriver, condition: SqlStatement): Promise<SavedMix[]> {
   const rows = await selectRows<RecipeLineRow & { mixId: string; mixName: string }>(
     database,
     sql`WITH latest AS (
           SELECT mix.pour_row_id, mix.id, mix.name, mix.name_key, MAX(pour.created_at) AS created_at
             FROM mix
             JOIN pour ON pour.row_id = mix.pour_row_id
-           WHERE instr(mix.name_key, ${normalizeText(searchText)}) > 0
            GROUP BY mix.name_key
+          HAVING ${condition}
            ORDER BY created_at DESC, mix.name_key
            LIMIT ${MAX_SAVED_MIX_COUNT})
         SELECT ${RECIPE_LINE_COLUMNS}, latest.name AS mixName
@@ -63,4 +60,18 @@ export async function listSavedMixes(database: SqlDriver, searchText = ''): Prom
     mixesByName.set(row.mixName, savedMix);
   }
   return [...mixesByName.values()];
+}
+
+/** Returns at most MAX_SAVED_MIX_COUNT mixes whose names contain `searchText`, latest first. */
+export function listSavedMixes(database: SqlDriver, searchText = ''): Promise<SavedMix[]> {
+  return selectLatestMixes(database, sql`instr(mix.name_key, ${normalizeText(searchText)}) > 0`);
+}
+
+/** Returns at most MAX_SAVED_MIX_COUNT mixes without paint, latest first. */
+export function listSavedHouseMediums(database: SqlDriver): Promise<SavedMix[]> {
+  return selectLatestMixes(
+    database,
+    sql`NOT EXISTS (
+          SELECT 1 FROM recipe_line WHERE pour_row_id = mix.pour_row_id AND mix_id = mix.id AND kind = 'paint')`,
+  );
 }

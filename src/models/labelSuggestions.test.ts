@@ -36,3 +36,37 @@ describe('getLabelSuggestions', () => {
     expect(getLabels({ label: 'Bloom', mixId: 'base' })).toEqual([]);
   });
 });
+
+describe('suggested amounts', () => {
+  const CONTEXTS = {
+    'in each cup': { isPerCup: true },
+    'outside a mix': { isPerCup: false },
+    'in a mix': { mixId: 'base' },
+    'in another mix': { mixId: 'activator' },
+  };
+
+  function getFirstSuggestion(context, recentLines) {
+    return getLabelSuggestions(
+      buildNonPaintLine({ label: '', ...CONTEXTS[context] }),
+      { lines: [], mixes: [] },
+      recentLines,
+    )[0];
+  }
+
+  it.each(['in each cup', 'outside a mix'])('suggests the latest amount %s for such a line', context => {
+    const recentLines = Object.entries(CONTEXTS).map(([id, values]) => buildNonPaintLine({ id, ...values }));
+    expect(getFirstSuggestion(context, recentLines.reverse()).recentLine.id).toBe(context);
+  });
+
+  it.each([
+    ['in a mix', 'in each cup'],
+    ['in a mix', 'outside a mix'],
+    ['in a mix', 'in another mix'],
+    ['outside a mix', 'in each cup'],
+    ['outside a mix', 'in a mix'],
+    ['in each cup', 'in a mix'],
+  ])('suggests only the label of a line %s for a line %s', (recentContext, context) => {
+    const recentLine = buildNonPaintLine({ label: 'Varnish', ...CONTEXTS[recentContext] });
+    expect(getFirstSuggestion(context, [recentLine])).toEqual({ label: 'Varnish' });
+  });
+});

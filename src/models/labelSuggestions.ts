@@ -10,8 +10,13 @@ const STARTER_LABELS: Record<NonPaintKind, string[]> = {
   water: [],
 };
 
-/** `recentLine` is the latest use of `label` in an earlier pour. */
+/** `recentLine` is the latest use of `label` in an earlier pour whose amount applies to the edited line. */
 export type LabelSuggestion = { label: string; recentLine?: NonPaintLine };
+
+/** An amount in a mix is relative to that mix, and an amount for each cup is not one for the whole pour. */
+function hasSameContext(line: NonPaintLine, recentLine: NonPaintLine): boolean {
+  return line.mixId === null && recentLine.mixId === null && line.isPerCup === recentLine.isPerCup;
+}
 
 /** Returns the house mediums of `recipe`, then `recentLines`, then starter labels, that contain `line.label`. */
 export function getLabelSuggestions(
@@ -22,7 +27,10 @@ export function getLabelSuggestions(
   const houseMediums = line.kind === 'medium' ? getHouseMediums(recipe) : [];
   const candidates: LabelSuggestion[] = [
     ...houseMediums.filter(mix => mix.id !== line.mixId).map(mix => ({ label: mix.name })),
-    ...recentLines.map(recentLine => ({ label: recentLine.label, recentLine })),
+    ...recentLines
+      .filter(recentLine => hasSameContext(line, recentLine))
+      .map(recentLine => ({ label: recentLine.label, recentLine })),
+    ...recentLines.map(({ label }) => ({ label })),
     ...STARTER_LABELS[line.kind].map(label => ({ label })),
   ];
 

@@ -7,6 +7,7 @@ import {
   type PaintLine,
   type Recipe,
   type RecipeLine,
+  type SavedMix,
 } from './recipe';
 import { copyRecipe } from './recipeCopy';
 import { canAppendLines, normalizeRecipe } from './recipeEditing';
@@ -85,11 +86,26 @@ export function getMixesAvailableForPaint(recipe: Recipe, paintId: string): Mix[
  */
 export function appendSavedMix(
   recipe: Recipe,
-  { mix, lines }: { mix: Mix; lines: RecipeLine[] },
+  { mix, lines }: SavedMix,
   createId: () => string,
 ): Recipe | null {
   if (findMixByName(recipe, mix.name)) return recipe;
   if (!canAppendLines(recipe, lines.length)) return null;
   const copy = copyRecipe({ lines, mixes: [mix] }, createId);
   return { lines: [...recipe.lines, ...copy.lines], mixes: [...recipe.mixes, ...copy.mixes] };
+}
+
+/** Calls appendSavedMix for each of `houseMediums` that one of `lines` uses. */
+export function appendUsedHouseMediums(
+  recipe: Recipe,
+  lines: RecipeLine[],
+  houseMediums: SavedMix[],
+  createId: () => string,
+): Recipe | null {
+  return houseMediums
+    .filter(({ mix }) => lines.some(line => usesHouseMedium(line, mix)))
+    .reduce<Recipe | null>(
+      (result, savedMix) => result && appendSavedMix(result, savedMix, createId),
+      recipe,
+    );
 }

@@ -8,16 +8,8 @@ import {
   type IngredientTotal,
 } from './ingredients';
 import type { PaintEstimate } from './paintEstimate';
-import {
-  getHouseMediums,
-  getMixLines,
-  getPaintLines,
-  isPerCupLine,
-  usesHouseMedium,
-  type Mix,
-  type Recipe,
-} from './recipe';
-import { getTotalQuantity } from './recipeGroups';
+import { getHouseMediums, getMixLines, isPerCupLine, usesHouseMedium, type Mix, type Recipe } from './recipe';
+import { getTotalQuantity, hasAllPaintsInParts } from './recipeGroups';
 import { roundAmount, type MeasureUnit } from './scaling';
 
 type Measure = { amount: number; unit: MeasureUnit };
@@ -117,8 +109,7 @@ function getCountedIngredients({ kind, ingredients }: MixingStep): Ingredient[] 
 
 /** `surfaceEstimate` is divided among the parts of `recipe` only if every paint is in parts. */
 export function createMixingPlan(recipe: Recipe, surfaceEstimate: PaintEstimate | null): MixingPlan {
-  const isInParts = getTotalQuantity(getPaintLines(recipe.lines))?.amountUnit === 'parts';
-  const estimate = isInParts ? surfaceEstimate : null;
+  const estimate = hasAllPaintsInParts(recipe) ? surfaceEstimate : null;
   const cupSteps = estimate ? divideEstimate(createCupSteps(recipe), estimate) : createCupSteps(recipe);
   const steps = prependHouseMediumSteps(recipe, cupSteps);
   const totals = getIngredientTotals(cupSteps.flatMap(getCountedIngredients));

@@ -54,8 +54,16 @@ export type RecipeLine = PaintLine | NonPaintLine;
 export type Mix = z.infer<typeof mixSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
 
+/** The ids are those of the pour that contains the mix. */
+export type SavedMix = { mix: Mix; lines: RecipeLine[] };
+
 export function isPerCupLine(line: RecipeLine): boolean {
   return line.kind !== 'paint' && line.isPerCup;
+}
+
+/** An amount in parts is already a ratio, so it hides `ratioParts`. */
+export function getVisibleRatio(line: RecipeLine): number | null {
+  return line.amountUnit === 'parts' ? null : line.ratioParts;
 }
 
 /** Two lines with equal keys use the same paint, medium, additive or water. */

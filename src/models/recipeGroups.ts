@@ -1,5 +1,5 @@
 import { sumValues } from '../utils/arrays';
-import type { AmountUnit, Mix, Recipe, RecipeLine } from './recipe';
+import { getPaintLines, type AmountUnit, type Mix, type Recipe, type RecipeLine } from './recipe';
 
 /** The lines of one mix, or adjacent lines that are outside any mix. */
 export type RecipeGroup = { mix: Mix | null; lines: RecipeLine[] };
@@ -25,4 +25,9 @@ export function getTotalQuantity(lines: RecipeLine[]): Quantity | null {
   const amountUnit = quantities[0]?.amountUnit;
   if (!amountUnit || quantities.some(quantity => quantity.amountUnit !== amountUnit)) return null;
   return { amount: sumValues(quantities.map(quantity => quantity.amount)), amountUnit };
+}
+
+/** Returns false for a recipe without paint. */
+export function hasAllPaintsInParts(recipe: Recipe): boolean {
+  return getTotalQuantity(getPaintLines(recipe.lines))?.amountUnit === 'parts';
 }

@@ -29,8 +29,12 @@ export function roundAmount(amount: number, unit: MeasureUnit): number {
   return roundAboveZero(amount, unit === 'drops' ? 0 : 2);
 }
 
+export function isMeasuredLine(line: RecipeLine): line is RecipeLine & { amount: number } {
+  return line.amount !== null && line.amountUnit !== 'parts';
+}
+
 function scaleLine(line: RecipeLine, scaleFactor: number): RecipeLine {
-  if (line.amount === null || line.amountUnit === 'parts') return line;
+  if (!isMeasuredLine(line)) return line;
   return { ...line, amount: roundAmount(line.amount * scaleFactor, line.amountUnit) };
 }
 

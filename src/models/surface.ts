@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { roundAboveZero } from '../utils/rounding';
 
 export const SURFACE_TYPES = ['canvas', 'panel', 'tile', 'vinylRecord', 'other'] as const;
 export const SURFACE_SHAPES = ['rectangle', 'square', 'circle', 'oval', 'other'] as const;
@@ -31,4 +32,13 @@ export type Surface = z.infer<typeof surfaceSchema>;
 
 export function createEmptySurface(unit: LengthUnit): Surface {
   return { type: 'canvas', shape: 'rectangle', unit, width: null, height: null, diameter: null, depth: null };
+}
+
+/** A converted length is rounded to 0.1, and never to 0. */
+export function convertLength(length: number, sourceUnit: LengthUnit, targetUnit: LengthUnit): number {
+  if (sourceUnit === targetUnit) return length;
+  return roundAboveZero(
+    sourceUnit === 'in' ? length * CENTIMETERS_PER_INCH : length / CENTIMETERS_PER_INCH,
+    1,
+  );
 }

@@ -5,9 +5,8 @@ import {
   parseQuantity,
   type DecimalSeparator,
 } from '../utils/numberParsing';
-import { roundAboveZero } from '../utils/rounding';
 import {
-  CENTIMETERS_PER_INCH,
+  convertLength,
   createEmptySurface,
   LENGTH_UNITS,
   MAX_LENGTH,
@@ -60,8 +59,7 @@ export function getLengthText(
   const { text, unit } = input[dimension];
   const result = parseQuantity(text, decimalSeparator, MAX_LENGTH[unit]);
   if (unit === input.unit || !result.isValid) return text;
-  const length = unit === 'in' ? result.value * CENTIMETERS_PER_INCH : result.value / CENTIMETERS_PER_INCH;
-  return formatNumberInput(roundAboveZero(length, 1), decimalSeparator);
+  return formatNumberInput(convertLength(result.value, unit, input.unit), decimalSeparator);
 }
 
 /** Sets both sides of a square together. */

@@ -11,6 +11,8 @@ export const compare = {
   changeLabel: 'from {{earlier}} to {{later}}',
   none: 'none',
   properties: { technique: 'Technique', surfaceType: 'Surface', size: 'Size' },
+  noSize: 'no size',
+  ratio: 'Ratio',
   batchSize: 'Batch size',
   mixName: 'Mix name',
   pouringOrder: 'Pouring order',

@@ -58,6 +58,22 @@ describe('lines', () => {
     expect(lineChanges).toMatchObject([{ isAmountChanged: true }]);
   });
 
+  it('reports a changed ratio in addition to a changed amount', () => {
+    const { lineChanges } = compareLines(
+      [buildColor('blue')],
+      [{ ...buildColor('blue', 30), ratioParts: 3 }],
+    );
+    expect(lineChanges).toMatchObject([
+      { isAmountChanged: true },
+      { kind: 'ratio', earlier: null, later: 3 },
+    ]);
+  });
+
+  it('ignores the hidden ratio of a line in parts', () => {
+    const line = { ...buildColor('blue'), amountUnit: 'parts' };
+    expect(compareLines([line], [{ ...line, ratioParts: 3 }]).lineChanges).toEqual([]);
+  });
+
   it('matches labels regardless of case', () => {
     const { unchangedLines } = compareLines([buildSilicone(3)], [{ ...buildSilicone(3), label: 'SILICONE' }]);
     expect(unchangedLines).toHaveLength(1);
@@ -118,6 +134,20 @@ describe('properties', () => {
     ['size', { surface: buildSurface({ shape: 'oval' }) }],
   ])('reports a changed %s', (property, overrides) => {
     expect(compareFirstAndLast(buildPour(), buildPour(overrides)).changedProperties).toEqual([property]);
+  });
+
+  it.each([
+    [12, 30.5, []],
+    [15.7, 40, []],
+    [12, 30, ['size']],
+  ])('compares a side of %d in with one of %d cm', (inches, centimeters, expected) => {
+    const buildSquare = (side, unit) =>
+      buildPour({ surface: buildSurface({ width: side, height: side, unit }) });
+    const { changedProperties } = compareFirstAndLast(
+      buildSquare(inches, 'in'),
+      buildSquare(centimeters, 'cm'),
+    );
+    expect(changedProperties).toEqual(expected);
   });
 });
 

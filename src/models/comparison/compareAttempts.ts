@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { Pour } from '../pour';
-import type { Mix, RecipeLine } from '../recipe';
-import type { Surface } from '../surface';
+import { getVisibleRatio, type Mix, type RecipeLine } from '../recipe';
+import { convertLength, type LengthUnit, type Surface } from '../surface';
 import { hasEqualAmounts, pairScaledLines, traceAmountOrigins } from './amountOrigins';
 import { pairMixes, type LinePair, type Pair } from './linePairs';
 
@@ -12,7 +12,8 @@ export type ComparedProperty = (typeof COMPARED_PROPERTIES)[number];
 /** `line` is from the later attempt, unless it was removed. Earlier amounts are scaled. */
 export type LineChange =
   | { kind: 'added' | 'removed'; line: RecipeLine }
-  | { kind: 'edited'; line: RecipeLine; earlierLine: RecipeLine; isAmountChanged: boolean; isMoved: boolean };
+  | { kind: 'edited'; line: RecipeLine; earlierLine: RecipeLine; isAmountChanged: boolean; isMoved: boolean }
+  | ({ kind: 'ratio'; line: RecipeLine } & Pair<number | null>);
 
 export type Comparison = {
   scaleFactor: number;
@@ -27,17 +28,32 @@ export type Comparison = {
   orderChange: Pair<RecipeLine[]> | null;
 };
 
-/** The result omits the unit of a missing length, and equates a square with a rectangle of the same size. */
-function getComparableSize({ shape, unit, width, height, diameter, depth }: Surface) {
-  const lengths = [width, height, diameter, depth].map(length => (length === null ? null : { length, unit }));
+/** The result has its lengths in `targetUnit`, and equates a square with a rectangle of the same size. */
+function getComparableSize({ shape, unit, width, height, diameter, depth }: Surface, targetUnit: LengthUnit) {
+  const lengths = [width, height, diameter, depth].map(length =>
+    length === null ? null : convertLength(length, unit, targetUnit),
+  );
   return { lengths, shape: shape === 'square' && width !== null ? 'rectangle' : shape };
 }
 
-const PROPERTY_SELECTORS: Record<ComparedProperty, (pour: Pour) => unknown> = {
-  technique: pour => pour.techniqueId,
-  surfaceType: pour => pour.surface.type,
-  size: pour => getComparableSize(pour.surface),
+/** Conversion rounds, so 40 cm becomes 15.7 in but 15.7 in becomes 39.9 cm. Equality in either unit suffices. */
+function hasEquivalentSize(first: Surface, second: Surface): boolean {
+  return [first.unit, second.unit].some(unit =>
+    dequal(getComparableSize(first, unit), getComparableSize(second, unit)),
+  );
+}
+
+const EQUALITY_CHECKS: Record<ComparedProperty, (earlier: Pour, later: Pour) => boolean> = {
+  technique: (earlier, later) => earlier.techniqueId === later.techniqueId,
+  surfaceType: (earlier, later) => earlier.surface.type === later.surface.type,
+  size: (earlier, later) => hasEquivalentSize(earlier.surface, later.surface),
 };
+
+function getRatioChanges(pair: LinePair): LineChange[] {
+  const earlier = getVisibleRatio(pair.earlier);
+  const later = getVisibleRatio(pair.later);
+  return earlier === later ? [] : [{ kind: 'ratio', line: pair.later, earlier, later }];
+}
 
 function getOrderChange(earlierLines: RecipeLine[], linePairs: LinePair[]): Comparison['orderChange'] {
   const laterOrder = linePairs.filter(pair => pair.later.kind === 'paint' && !pair.isMoved);
@@ -54,17 +70,20 @@ export function compareAttempts(earlier: Pour, later: Pour, attempts: Pour[]): C
   const earlierOriginIds = traceAmountOrigins(earlier, attempts);
   const laterOriginIds = traceAmountOrigins(later, attempts);
 
-  function getLineChange(line: RecipeLine): LineChange | null {
+  function getLineChanges(line: RecipeLine): LineChange[] {
     const pair = linePairs.find(candidate => candidate.later === line);
-    if (!pair) return { kind: 'added', line };
+    if (!pair) return [{ kind: 'added', line }];
     const hasCommonOrigin = earlierOriginIds.get(pair.earlier.id) === laterOriginIds.get(line.id);
     const isAmountChanged = !hasEqualAmounts(pair) && !hasCommonOrigin;
-    if (!isAmountChanged && !pair.isMoved) return null;
-    return { kind: 'edited', line, earlierLine: pair.earlier, isAmountChanged, isMoved: pair.isMoved };
+    if (!isAmountChanged && !pair.isMoved) return getRatioChanges(pair);
+    return [
+      { kind: 'edited', line, earlierLine: pair.earlier, isAmountChanged, isMoved: pair.isMoved },
+      ...getRatioChanges(pair),
+    ];
   }
 
   function isUnchanged(property: ComparedProperty): boolean {
-    return dequal(PROPERTY_SELECTORS[property](earlier), PROPERTY_SELECTORS[property](later));
+    return EQUALITY_CHECKS[property](earlier, later);
   }
 
   const removals = scaledLines
@@ -76,8 +95,8 @@ export function compareAttempts(earlier: Pour, later: Pour, attempts: Pour[]): C
     hasMultiplier,
     changedProperties: COMPARED_PROPERTIES.filter(property => !isUnchanged(property)),
     unchangedProperties: COMPARED_PROPERTIES.filter(isUnchanged),
-    lineChanges: [...later.recipe.lines.flatMap(line => getLineChange(line) ?? []), ...removals],
-    unchangedLines: later.recipe.lines.filter(line => getLineChange(line) === null),
+    lineChanges: [...later.recipe.lines.flatMap(getLineChanges), ...removals],
+    unchangedLines: later.recipe.lines.filter(line => getLineChanges(line).length === 0),
     renamedMixes: pairMixes(earlier.recipe, later.recipe).filter(
       pair => pair.earlier.name !== pair.later.name,
     ),

@@ -51,7 +51,9 @@ export function ChangesSection({
         later={t('terms.scaleFactor', { scaleFactor: formatNumber(scaleFactor) })}
       />
     ),
-    ...lineChanges.map(change => <LineChangeRow key={change.line.id} change={change} mixes={mixes} />),
+    ...lineChanges.map(change => (
+      <LineChangeRow key={`${change.kind}:${change.line.id}`} change={change} mixes={mixes} />
+    )),
     ...renamedMixes.map(pair => (
       <ChangeRow
         key={pair.later.id}

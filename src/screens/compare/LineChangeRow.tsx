@@ -16,7 +16,19 @@ export function LineChangeRow({ change, mixes }: { change: LineChange; mixes: Mi
     return t(isPerCupLine(line) ? 'terms.inEachCup' : 'compare.outsideMix');
   }
 
+  function formatRatio(ratioParts: number | null): string {
+    return ratioParts === null ? t('compare.none') : formatAmount(ratioParts, 'parts');
+  }
+
   function formatChange() {
+    if (change.kind === 'ratio') {
+      return {
+        subtitle: t('compare.ratio'),
+        earlier: formatRatio(change.earlier),
+        later: formatRatio(change.later),
+      };
+    }
+
     const amount = formatAmount(change.line.amount, change.line.amountUnit);
     const group = formatGroup(change.line);
     const subtitle = change.line.mixId ? group : undefined;

@@ -12,7 +12,9 @@ export function usePropertyFormatter() {
     const { shape } = surface;
     const size = formatSize(surface);
     const isShapeImplied = size !== null && shape !== 'oval' && shape !== 'other';
-    return [!isShapeImplied && formatShape(shape), size, formatDepth(surface)].filter(Boolean).join(', ');
+    return [!isShapeImplied && formatShape(shape), size ?? t('compare.noSize'), formatDepth(surface)]
+      .filter(Boolean)
+      .join(', ');
   }
 
   return function formatProperty(pour: PourDetail, property: ComparedProperty): string {

@@ -11,7 +11,9 @@ import type { RepeatTarget } from './useRepeatTarget';
 
 const COMMON_MULTIPLIERS = [0.5, 1, 1.5, 2, 3];
 
-export function MultiplierField({ target }: { target: RepeatTarget }) {
+type MultiplierFieldProps = { target: RepeatTarget; isInParts: boolean };
+
+export function MultiplierField({ target, isInParts }: MultiplierFieldProps) {
   const { t } = useTranslation();
   const { decimalSeparator } = useServices().locale;
   const commonTexts = COMMON_MULTIPLIERS.map(multiplier => formatNumberInput(multiplier, decimalSeparator));
@@ -19,7 +21,7 @@ export function MultiplierField({ target }: { target: RepeatTarget }) {
     <FormField>
       <QuantityField
         isRequired
-        label={t('repeat.multiplier')}
+        label={t(isInParts ? 'repeat.measuredMultiplier' : 'repeat.multiplier')}
         value={target.multiplierText}
         maxValue={MAX_MULTIPLIER}
         onChangeText={target.setMultiplierText}
@@ -35,7 +37,7 @@ export function MultiplierField({ target }: { target: RepeatTarget }) {
         ))}
       </ChipGroup>
       <AppText variant="secondary" color="onSurfaceVariant">
-        {t('repeat.multiplierHint')}
+        {t(isInParts ? 'repeat.measuredMultiplierHint' : 'repeat.multiplierHint')}
       </AppText>
     </FormField>
   );

@@ -16,9 +16,11 @@ import {
   pressAndroidBack,
   pressButton,
   pressControl,
+  queryTab,
   renderApp,
   restartApp,
 } from '../../../dev/testing/renderApp';
+import { setFontScale } from '../../../dev/testing/setFontScale';
 import { openWizardAtStep } from '../../../dev/testing/wizardSteps';
 import { readLogbook } from '../../database/logbookRepository';
 import { toDateString } from '../../utils/dates';
@@ -95,6 +97,13 @@ describe('Pour again', () => {
     expect(screen.getByText('300 g')).toBeOnTheScreen();
   });
 
+  it('displays an amount below its name with large text', async () => {
+    await openPourAgain();
+    await setFontScale(2);
+
+    expect(screen.UNSAFE_getAllByProps({ title: 'Blue' }).at(-1).props.details).toBeTruthy();
+  });
+
   it('refuses an invalid length', async () => {
     await openPourAgain();
     await pressButton('Other size');
@@ -118,6 +127,34 @@ describe('Pour again', () => {
     await pressButton('Log it now');
 
     expect(await saveRepeat(services)).toMatchObject({ title: 'Reef 2' });
+  });
+});
+
+describe('a recipe in parts without a size', () => {
+  const SILICONE = buildNonPaintLine({ kind: 'additive', amount: 2, amountUnit: 'drops', isPerCup: true });
+
+  function openPartsRecipe(...otherLines) {
+    const lines = [{ ...BLUE, amount: 1, amountUnit: 'parts' }, ...otherLines];
+    return openPourAgain({
+      surface: buildSurface({ width: null, height: null }),
+      recipe: { lines, mixes: [] },
+    });
+  }
+
+  it('asks for a size instead of a multiplier', async () => {
+    await openPartsRecipe(FLOETROL);
+
+    expect(screen.getByText(/Choose a size/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Multiply/)).toBeNull();
+  });
+
+  it('presents a multiplier as applying only to measured amounts', async () => {
+    await openPartsRecipe(SILICONE);
+    await pressButton('16 × 20');
+    await enterText('Multiply measured amounts by', '4');
+
+    expect(screen.getAllByText(/^(12.8 fl oz|8 drops)$/)).toHaveLength(2);
+    expect(screen.queryByText('× 4')).toBeNull();
   });
 });
 
@@ -193,6 +230,6 @@ describe('the mixing guide', () => {
     await services.keyValueStorage.setItem('mixingSession', '{');
     await launchApp(services);
 
-    expect(screen.getByRole('tab', { name: 'Gallery' })).toBeOnTheScreen();
+    expect(queryTab('Gallery')).toBeOnTheScreen();
   });
 });

@@ -9,7 +9,8 @@ import { createMixingPlan } from '../../models/mixingPlan';
 import { estimatePaint } from '../../models/paintEstimate';
 import { getCover, type Pour } from '../../models/pour';
 import { MAX_AMOUNT, type RecipeLine } from '../../models/recipe';
-import { findOversizedLine, scaleRecipe } from '../../models/scaling';
+import { hasAllPaintsInParts } from '../../models/recipeGroups';
+import { findOversizedLine, isMeasuredLine, scaleRecipe } from '../../models/scaling';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRepeatWizard } from '../../navigation/useRepeatWizard';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -30,13 +31,16 @@ export function RepeatForm({ pour, repeatTitle }: { pour: Pour; repeatTitle: str
   const target = useRepeatTarget(pour.surface);
 
   const { attemptGroupId, techniqueId, tags } = pour;
-  const { surface, scaleFactor } = target;
+  const { surface, scaleFactor, needsMultiplier } = target;
   const recipe = scaleRecipe(pour.recipe, scaleFactor ?? 1);
   const repeatValues = { attemptGroupId, title: repeatTitle, techniqueId, recipe, surface, tags };
   const estimate = estimatePaint(surface, coverageRate);
   const oversizedLine = findOversizedLine(recipe);
   const isInvalid = scaleFactor === null || oversizedLine !== undefined;
   const hasRecipe = recipe.lines.length > 0;
+  const isInParts = hasAllPaintsInParts(recipe);
+  // A multiplier does not apply to parts, so it would misstate the size of such a batch.
+  const batchFactor = isInParts && needsMultiplier ? null : scaleFactor;
 
   function openMixingGuide() {
     Keyboard.dismiss();
@@ -51,10 +55,13 @@ export function RepeatForm({ pour, repeatTitle }: { pour: Pour; repeatTitle: str
           cover={getCover(pour)}
           source={pour.surface}
           target={surface}
-          scaleFactor={scaleFactor}
+          scaleFactor={batchFactor}
         />
         <SizeFields source={pour.surface} target={target} />
-        {hasRecipe && target.needsMultiplier && <MultiplierField target={target} />}
+        {isInParts && !estimate && <Notice tone="info" message={t('repeat.sizePrompt')} />}
+        {needsMultiplier && recipe.lines.some(isMeasuredLine) && (
+          <MultiplierField target={target} isInParts={isInParts} />
+        )}
         {!hasRecipe && <Notice tone="info" message={t('repeat.noRecipe')} />}
         {scaleFactor !== null && (
           <TotalsList plan={createMixingPlan(recipe, estimate)} sourceRecipe={pour.recipe} />

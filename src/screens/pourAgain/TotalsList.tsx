@@ -10,7 +10,7 @@ import { useFormatters } from '../../i18n/I18nProvider';
 import type { Ingredient } from '../../models/ingredients';
 import { createMixingPlan, type MixingPlan } from '../../models/mixingPlan';
 import { isPerCupLine, type Recipe } from '../../models/recipe';
-import { spacing } from '../../theme/layout';
+import { spacing, useHasLargeText } from '../../theme/layout';
 
 /** The totals of `plan` beside those of `sourceRecipe`, then the ingredients of each house medium. */
 export function TotalsList({ plan, sourceRecipe }: { plan: MixingPlan; sourceRecipe: Recipe }) {
@@ -57,32 +57,29 @@ type TotalRowProps = { ingredient: Ingredient; sourceAmount?: number | null };
 function TotalRow({ ingredient: { line, amount, unit, isRatio }, sourceAmount = null }: TotalRowProps) {
   const { t } = useTranslation();
   const { formatAmount, formatLineName } = useFormatters();
+  const hasLargeText = useHasLargeText();
+  const amounts = (
+    <View style={[styles.amounts, !hasLargeText && styles.trailingAmounts]}>
+      {sourceAmount !== null && sourceAmount !== amount && (
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {t('repeat.previousAmount', { amount: formatAmount(sourceAmount, unit) })}
+        </AppText>
+      )}
+      <AppText variant="bodyStrong">{formatAmount(amount, unit)}</AppText>
+    </View>
+  );
   return (
     <ListRow
       title={formatLineName(line)}
       subtitle={isRatio && isPerCupLine(line) ? t('terms.perPartPaint') : undefined}
       leading={<RecipeLineIcon line={line} size={28} />}
-      trailing={
-        <View style={styles.amounts}>
-          {sourceAmount !== null && sourceAmount !== amount && (
-            <AppText variant="secondary" color="onSurfaceVariant">
-              {t('repeat.previousAmount', { amount: formatAmount(sourceAmount, unit) })}
-            </AppText>
-          )}
-          <AppText variant="bodyStrong">{formatAmount(amount, unit)}</AppText>
-        </View>
-      }
+      details={hasLargeText && amounts}
+      trailing={!hasLargeText && amounts}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  amounts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'flex-end',
-    columnGap: spacing.small,
-    maxWidth: '50%',
-  },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.small },
+  trailingAmounts: { justifyContent: 'flex-end', maxWidth: '50%' },
 });

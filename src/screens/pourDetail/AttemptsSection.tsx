@@ -4,13 +4,41 @@ import { AttemptRow } from '../../components/AttemptRow';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { RetryNotice } from '../../components/feedback/RetryNotice';
+import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { Section } from '../../components/Section';
 import type { Pour, PourSummary } from '../../models/pour';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
 import { useListAttemptsQuery } from '../../store/pourApi';
-import { spacing } from '../../theme/layout';
+import { spacing, useHasLargeText } from '../../theme/layout';
+
+function CurrentAttemptRow({ attempt }: { attempt: PourSummary }) {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const badge = (
+    <Badge tone="neutral" label={t('detail.currentAttempt')} style={hasLargeText && styles.stackedBadge} />
+  );
+  return <AttemptRow attempt={attempt} details={hasLargeText && badge} trailing={!hasLargeText && badge} />;
+}
+
+function CompareButton({ title, onPress }: { title: string; onPress: () => void }) {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const label = t('detail.compareWith', { title });
+  const buttonProps = { onPress, style: styles.compareButton };
+  if (hasLargeText)
+    return <IconButton icon="compare-horizontal" color="primary" label={label} {...buttonProps} />;
+  return (
+    <Button
+      variant="text"
+      size="small"
+      label={t('compare.title')}
+      accessibilityLabel={label}
+      {...buttonProps}
+    />
+  );
+}
 
 /** The original of `pour` and its repeats, oldest first. Renders nothing for a pour that was never repeated. */
 export function AttemptsSection({ pour }: { pour: Pour }) {
@@ -21,10 +49,7 @@ export function AttemptsSection({ pour }: { pour: Pour }) {
   const currentIndex = attempts.findIndex(attempt => attempt.id === pour.id);
 
   function renderAttempt(attempt: PourSummary, index: number) {
-    if (index === currentIndex) {
-      const badge = <Badge tone="neutral" label={t('detail.currentAttempt')} />;
-      return <AttemptRow key={attempt.id} attempt={attempt} trailing={badge} />;
-    }
+    if (index === currentIndex) return <CurrentAttemptRow key={attempt.id} attempt={attempt} />;
     const [earlierPourId, laterPourId] = index < currentIndex ? [attempt.id, pour.id] : [pour.id, attempt.id];
     return (
       <AttemptRow
@@ -32,13 +57,9 @@ export function AttemptsSection({ pour }: { pour: Pour }) {
         attempt={attempt}
         onPress={() => openPour(attempt.id)}
         accessory={
-          <Button
-            variant="text"
-            size="small"
-            label={t('compare.title')}
-            accessibilityLabel={t('detail.compareWith', { title: attempt.title })}
+          <CompareButton
+            title={attempt.title}
             onPress={() => navigation.navigate('Compare', { earlierPourId, laterPourId })}
-            style={styles.compareButton}
           />
         }
       />
@@ -56,4 +77,5 @@ export function AttemptsSection({ pour }: { pour: Pour }) {
 
 const styles = StyleSheet.create({
   compareButton: { marginRight: spacing.extraSmall },
+  stackedBadge: { alignSelf: 'flex-start', marginTop: spacing.extraSmall },
 });

@@ -4,7 +4,8 @@ import { MenuSheet, type MenuItem } from '../../components/modals/MenuSheet';
 import type { Pour, PourDetail } from '../../models/pour';
 import { useAppNavigation } from '../../navigation/routes';
 import { useLogbookNavigation } from '../../navigation/useLogbookNavigation';
-import { useDeletePourMutation, useDeleteSaleMutation } from '../../store/pourApi';
+import { useDeletePourMutation } from '../../store/pourApi';
+import { MarkAvailableDialog } from './sale/MarkAvailableDialog';
 import { SaleSheet } from './sale/SaleSheet';
 
 /** Holds a copy of the pour, so that the modal's own write does not change it while it closes. */
@@ -47,7 +48,6 @@ type PourActionModalProps = {
 /** Screens render this outside PourDetailView, which a write or a window resize can unmount. */
 export function PourActionModal({ action, onChange, onDeleted }: PourActionModalProps) {
   const { t } = useTranslation();
-  const [deleteSale] = useDeleteSaleMutation();
   const [deletePour] = useDeletePourMutation();
   const { pour } = action;
   const clearAction = () => onChange(null);
@@ -58,17 +58,7 @@ export function PourActionModal({ action, onChange, onDeleted }: PourActionModal
     case 'sale':
       return <SaleSheet pour={pour} onClosed={clearAction} />;
     case 'markAvailable':
-      return (
-        <ConfirmDialog
-          isDestructive
-          title={t('sale.markAvailableTitle')}
-          message={t('sale.markAvailableMessage')}
-          cancelLabel={t('sale.keepSale')}
-          confirmLabel={t('sale.markAvailable')}
-          runWrite={() => deleteSale(pour.id).unwrap()}
-          onClosed={clearAction}
-        />
-      );
+      return <MarkAvailableDialog pourId={pour.id} onClosed={clearAction} />;
     case 'delete':
       return (
         <ConfirmDialog

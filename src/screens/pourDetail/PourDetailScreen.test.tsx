@@ -8,6 +8,7 @@ import {
   buildPour,
   buildPourWithPaints,
   buildSale,
+  buildSurface,
   buildTag,
 } from '../../../dev/testing/builders';
 import {
@@ -16,11 +17,13 @@ import {
   PHONE_SIZE,
   pressAndroidBack,
   pressButton,
+  queryTab,
   renderApp,
   resizeWindow,
   selectDate,
   TABLET_SIZE,
 } from '../../../dev/testing/renderApp';
+import { setFontScale } from '../../../dev/testing/setFontScale';
 import { deletePourRows, getPour } from '../../database/pourRepository';
 
 async function openDetail(overrides = {}) {
@@ -108,7 +111,7 @@ describe('pour detail', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByRole('tab', { name: 'Gallery' })).toBeSelected();
+    expect(queryTab('Gallery')).toBeSelected();
   });
 
   it('clears the selection on Back', async () => {
@@ -127,7 +130,7 @@ describe('pour detail', () => {
 
     await pressButton('Go to gallery');
 
-    expect(screen.getByRole('tab', { name: 'Gallery' })).toBeSelected();
+    expect(queryTab('Gallery')).toBeSelected();
   });
 });
 
@@ -206,6 +209,27 @@ describe('sales', () => {
     expect(screen.getByDisplayValue('J. Doe')).toBeOnTheScreen();
   });
 
+  it('deletes the sale from the Edit sale sheet', async () => {
+    await openDetail({ sale: buildSale() });
+    await pressButton('Edit sale');
+
+    await pressButton('Mark available');
+    await pressButton('Mark available');
+
+    expect(screen.getByRole('button', { name: /^(Mark sold|Save sale)$/ })).toHaveTextContent(/Mark sold/);
+  });
+
+  it('retains an edited sale when Mark available is canceled', async () => {
+    await openDetail({ sale: buildSale() });
+    await pressButton('Edit sale');
+    await enterText('Price', '95');
+
+    await pressButton('Mark available');
+    await pressButton('Keep sale');
+
+    expect(screen.getByDisplayValue('95.00')).toBeOnTheScreen();
+  });
+
   it('deletes the sale on Mark available', async () => {
     const { database } = await openDetail({ sale: buildSale() });
 
@@ -216,6 +240,41 @@ describe('sales', () => {
 });
 
 describe('attempts', () => {
+  async function openLaterAttempt(earlierValues, laterValues) {
+    const pours = [earlierValues, laterValues].map((values, index) =>
+      buildPour({ title: `Reef ${index + 1}`, attemptGroupId: 'reef', ...values }),
+    );
+    await renderApp({ pours });
+    await pressButton(/^Reef 2/);
+  }
+
+  it('omits the text of the Compare button with large text', async () => {
+    await openLaterAttempt();
+
+    await setFontScale(2);
+
+    expect(screen.getByRole('button', { name: 'Compare with Reef 1' })).not.toHaveTextContent(/Compare/);
+  });
+
+  it('displays both values of a changed ratio', async () => {
+    const line = buildPaintLine();
+    await openLaterAttempt(
+      ...[null, 3].map(ratioParts => ({ recipe: { lines: [{ ...line, ratioParts }], mixes: [] } })),
+    );
+
+    await pressButton('Compare with Reef 1');
+
+    expect(screen.getByLabelText(/Ratio, from none to 3\sparts$/)).toBeOnTheScreen();
+  });
+
+  it('states that an attempt has no size', async () => {
+    await openLaterAttempt({ surface: buildSurface({ shape: 'square', width: null, height: null }) });
+
+    await pressButton('Compare with Reef 1');
+
+    expect(screen.getByText('Square, no size')).toBeOnTheScreen();
+  });
+
   it('compares a replacement attempt in date order', async () => {
     const pours = ['swipe', 'bloom', 'flip-cup'].map((techniqueId, index) =>
       buildPour({ title: `Reef ${index + 1}`, techniqueId, attemptGroupId: 'reef' }),

@@ -15,6 +15,7 @@ import { useCurrentDate, useServices } from '../../../services/platformContext';
 import { useAppSelector } from '../../../store/hooks';
 import { useSaveSaleMutation } from '../../../store/pourApi';
 import { selectSettings } from '../../../store/settingsSlice';
+import { MarkAvailableDialog } from './MarkAvailableDialog';
 import { SaleFields } from './SaleFields';
 
 export function SaleSheet({ pour, onClosed }: { pour: Pour; onClosed: () => void }) {
@@ -29,6 +30,7 @@ export function SaleSheet({ pour, onClosed }: { pour: Pour; onClosed: () => void
   const [initialInput] = useState(() => createSaleInput(saleContext, defaultCurrency));
   const [input, setInput] = useState(initialInput);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function submitSale() {
     // The keyboard can cover the field that has an error.
@@ -61,6 +63,23 @@ export function SaleSheet({ pour, onClosed }: { pour: Pour; onClosed: () => void
         isSubmitted={isSubmitted}
         onChange={changes => setInput(currentInput => ({ ...currentInput, ...changes }))}
       />
+      {pour.sale && (
+        <Button
+          label={t('sale.markAvailable')}
+          icon="tag-off-outline"
+          variant="text"
+          size="small"
+          isDisabled={isRunning}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      )}
+      {isDialogOpen && (
+        <MarkAvailableDialog
+          pourId={pour.id}
+          onConfirmed={controller.closeModal}
+          onClosed={() => setIsDialogOpen(false)}
+        />
+      )}
     </BottomSheet>
   );
 }

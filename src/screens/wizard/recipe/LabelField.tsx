@@ -15,16 +15,20 @@ import { useListRecentLinesQuery } from '../../../store/recipeApi';
 type LabelFieldProps = {
   recipe: Recipe;
   line: NonPaintLine;
-  text: string;
+  input: LineInput;
   onChange: (changes: Partial<LineInput>) => void;
 };
 
-export function LabelField({ recipe, line, text, onChange }: LabelFieldProps) {
+export function LabelField({ recipe, line, input, onChange }: LabelFieldProps) {
   const { t } = useTranslation();
   const { formatAmount, formatTextError } = useFormatters();
   const { decimalSeparator } = useServices().locale;
   const { data: recentLines = [] } = useListRecentLinesQuery(line.kind);
-  const suggestions = getLabelSuggestions({ ...line, label: text }, recipe, recentLines);
+  const suggestions = getLabelSuggestions(
+    { ...line, label: input.label, isPerCup: input.isPerCup },
+    recipe,
+    recentLines,
+  );
 
   function formatSuggestion({ label, recentLine }: LabelSuggestion): string {
     if (!recentLine) return label;
@@ -35,8 +39,8 @@ export function LabelField({ recipe, line, text, onChange }: LabelFieldProps) {
   function applySuggestion({ label, recentLine }: LabelSuggestion) {
     Keyboard.dismiss();
     if (!recentLine) return onChange({ label });
-    const { amount, amountUnit, isAsNeeded, isPerCup } = createLineInput(recentLine, decimalSeparator);
-    onChange({ label, amount, amountUnit, isAsNeeded, isPerCup });
+    const { amount, amountUnit, isAsNeeded } = createLineInput(recentLine, decimalSeparator);
+    onChange({ label, amount, amountUnit, isAsNeeded });
   }
 
   return (
@@ -44,8 +48,8 @@ export function LabelField({ recipe, line, text, onChange }: LabelFieldProps) {
       <TextField
         label={t('common.name')}
         placeholder={t(`recipe.line.labelPlaceholders.${line.kind}`)}
-        value={text}
-        errorMessage={formatTextError(text, TEXT_RULES.lineLabel)}
+        value={input.label}
+        errorMessage={formatTextError(input.label, TEXT_RULES.lineLabel)}
         autoCorrect={false}
         onChangeText={label => onChange({ label })}
       />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormField } from '../../../components/fields/FormField';
 import { QuantityField } from '../../../components/fields/QuantityField';
 import { TextField } from '../../../components/fields/TextField';
@@ -11,12 +11,16 @@ import { useServices } from '../../../services/platformContext';
 import { spacing } from '../../../theme/layout';
 import { parseOptionalQuantity } from '../../../utils/numberParsing';
 
+const MIN_RATIO_WIDTH = 100;
+const MIN_NOTE_WIDTH = 160;
+
 type LineDetailFieldsProps = { input: LineInput; onChange: (changes: Partial<LineInput>) => void };
 
 export function LineDetailFields({ input, onChange }: LineDetailFieldsProps) {
   const { t } = useTranslation();
   const { formatQuantityError, formatTextError } = useFormatters();
   const { decimalSeparator } = useServices().locale;
+  const { fontScale } = useWindowDimensions();
   const ratioResult = parseOptionalQuantity(input.ratioParts, decimalSeparator, MAX_AMOUNT);
   const ratioError = hasRatioField(input) ? formatQuantityError(ratioResult, MAX_AMOUNT) : undefined;
 
@@ -31,7 +35,7 @@ export function LineDetailFields({ input, onChange }: LineDetailFieldsProps) {
             value={input.ratioParts}
             maxValue={MAX_AMOUNT}
             onChangeText={ratioParts => onChange({ ratioParts })}
-            style={styles.ratio}
+            style={{ flexGrow: 1, flexBasis: MIN_RATIO_WIDTH * fontScale, maxWidth: '100%' }}
           />
         )}
         <TextField
@@ -40,7 +44,7 @@ export function LineDetailFields({ input, onChange }: LineDetailFieldsProps) {
           value={input.notes}
           errorMessage={formatTextError(input.notes, TEXT_RULES.lineNotes)}
           onChangeText={notes => onChange({ notes })}
-          style={styles.note}
+          style={{ flexGrow: 4, flexBasis: MIN_NOTE_WIDTH * fontScale, maxWidth: '100%' }}
         />
       </View>
     </FormField>
@@ -49,6 +53,4 @@ export function LineDetailFields({ input, onChange }: LineDetailFieldsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
-  ratio: { flexGrow: 1, flexBasis: 100 },
-  note: { flexGrow: 4, flexBasis: 160 },
 });

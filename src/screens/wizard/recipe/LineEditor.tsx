@@ -11,8 +11,14 @@ import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { useModalController } from '../../../components/modals/useModalController';
 import { RecipeLineIcon } from '../../../components/recipe/RecipeLineIcon';
 import { createLineInput, parseLineInput, type LineInput } from '../../../models/lineInput';
-import { copyPaintLine, getMixesAvailableForPaint } from '../../../models/mixEditing';
-import { AMOUNT_UNITS, getPaintLines, type Recipe, type RecipeLine } from '../../../models/recipe';
+import { appendUsedHouseMediums, copyPaintLine, getMixesAvailableForPaint } from '../../../models/mixEditing';
+import {
+  AMOUNT_UNITS,
+  getPaintLines,
+  getProductKey,
+  type Recipe,
+  type RecipeLine,
+} from '../../../models/recipe';
 import {
   appendLine,
   canAppendLines,
@@ -21,6 +27,7 @@ import {
   setAllPaintAmounts,
 } from '../../../models/recipeEditing';
 import { useServices } from '../../../services/platformContext';
+import { useListSavedHouseMediumsQuery } from '../../../store/recipeApi';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { AmountField } from './AmountField';
 import { LabelField } from './LabelField';
@@ -42,6 +49,9 @@ export function LineEditor({ recipe, line, onOpenSheet, onClosed }: LineEditorPr
   const { idGenerator, locale } = useServices();
   const { editRecipe, showLineLimit } = useRecipeEditor();
   const controller = useModalController(onClosed);
+  const { data: houseMediums = [] } = useListSavedHouseMediumsQuery(undefined, {
+    skip: line.kind !== 'medium',
+  });
   const initialInput = createLineInput(line, locale.decimalSeparator);
   const [input, setInput] = useState(initialInput);
   const [isNew] = useState(() => recipe.lines.every(({ id }) => id !== line.id));
@@ -55,7 +65,18 @@ export function LineEditor({ recipe, line, onOpenSheet, onClosed }: LineEditorPr
 
   function submitLine(nextAction?: () => void) {
     if (!editedLine) return;
-    editRecipe(current => (isNew ? appendLine(current, editedLine) : replaceLine(current, editedLine)));
+    // An unchanged label must not restore a house medium that the user removed.
+    const relabeledLines = getProductKey(editedLine) === getProductKey(line) ? [] : [editedLine];
+    const writeLine = isNew ? appendLine : replaceLine;
+    editRecipe(current => {
+      const extendedRecipe = appendUsedHouseMediums(
+        current,
+        relabeledLines,
+        houseMediums,
+        idGenerator.createId,
+      );
+      return extendedRecipe && writeLine(extendedRecipe, editedLine);
+    });
     controller.closeModal(nextAction);
   }
 
@@ -102,7 +123,7 @@ export function LineEditor({ recipe, line, onOpenSheet, onClosed }: LineEditorPr
         </ButtonRow>
       }
     >
-      {!isPaint && <LabelField recipe={recipe} line={line} text={input.label} onChange={updateInput} />}
+      {!isPaint && <LabelField recipe={recipe} line={line} input={input} onChange={updateInput} />}
       {!input.isAsNeeded && (
         <>
           <AmountField

@@ -7,6 +7,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../../dev/testing/renderApp';
+import { setFontScale } from '../../../../dev/testing/setFontScale';
 import * as recipeLineRowModule from '../../../components/recipe/RecipeLineRow';
 import { listPaints } from '../../../database/paintRepository';
 import { createRange } from '../../../utils/arrays';
@@ -25,8 +26,8 @@ const RECIPE = {
   mixes: [{ id: 'sea', name: 'Deep sea' }],
 };
 
-async function openRecipe(recipe = RECIPE) {
-  const services = await renderApp({ pours: [buildPour({ title: 'Reef', recipe })] });
+async function openRecipe(recipe = RECIPE, otherPours = []) {
+  const services = await renderApp({ pours: [buildPour({ title: 'Reef', recipe }), ...otherPours] });
   await pressButton(/^Reef/);
   await pressButton('Edit recipe');
   return services;
@@ -111,10 +112,50 @@ describe('line editor', () => {
     expect(getRowNames()).toEqual(['Deep sea', 'Blue', 'Gray', 'White', 'White', 'Floetrol']);
   });
 
+  it('widens the ratio field with the font scale', async () => {
+    await openRecipe();
+    await setFontScale(2);
+    await pressButton(/^White/);
+    expect(screen.UNSAFE_getByProps({ label: 'Ratio parts' }).props.style.flexBasis).toBe(200);
+  });
+
   it('names the limit instead of opening for line 101', async () => {
     await openRecipe({ lines: createRange(100).map(() => buildNonPaintLine()), mixes: [] });
     fireEvent.press(screen.getByLabelText('Water'));
     expect(screen.getByText(/up to 100 lines/)).toBeOnTheScreen();
+  });
+});
+
+describe('house medium of an earlier pour', () => {
+  const earlierPour = buildPour({
+    recipe: {
+      lines: [
+        buildNonPaintLine({ label: 'House paint', mixId: 'base' }),
+        buildNonPaintLine({ label: 'Varnish', mixId: 'base' }),
+        buildColorLine('Rose', 'petal'),
+        buildNonPaintLine({ label: 'Bloom base', mixId: 'petal' }),
+      ],
+      mixes: [
+        { id: 'base', name: 'Bloom base' },
+        { id: 'petal', name: 'Petal' },
+      ],
+    },
+  });
+
+  it.each([
+    ['a medium', ['Medium', 'Bloom base', 'Done']],
+    ['an earlier mix', ['Earlier mix', /^Petal/]],
+  ])('is added with %s that names it', async (_description, buttonNames) => {
+    await openRecipe({ lines: [buildColorLine('White')], mixes: [] }, [earlierPour]);
+    for (const name of buttonNames) await pressButton(name);
+    expect(getRowNames().slice(1, 4)).toEqual(['Bloom base', 'House paint', 'Varnish']);
+  });
+
+  it('is not added by an edit that retains the label', async () => {
+    await openRecipe({ lines: [buildNonPaintLine({ label: 'Bloom base' })], mixes: [] }, [earlierPour]);
+    await pressButton(/^Bloom base/);
+    await pressButton('Done');
+    expect(getRowNames()).toEqual(['Bloom base']);
   });
 });
 

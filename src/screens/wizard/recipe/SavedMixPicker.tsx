@@ -10,12 +10,11 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SheetScrollView } from '../../../components/modals/SheetScrollView';
 import { useModalController } from '../../../components/modals/useModalController';
-import type { SavedMix } from '../../../database/recipeRepository';
 import { useFormatters } from '../../../i18n/I18nProvider';
-import { appendSavedMix, findMixByName } from '../../../models/mixEditing';
-import { getSwatchHexes, type Recipe, type RecipeLine } from '../../../models/recipe';
+import { appendSavedMix, appendUsedHouseMediums, findMixByName } from '../../../models/mixEditing';
+import { getSwatchHexes, type Recipe, type RecipeLine, type SavedMix } from '../../../models/recipe';
 import { useServices } from '../../../services/platformContext';
-import { useListSavedMixesQuery } from '../../../store/recipeApi';
+import { useListSavedHouseMediumsQuery, useListSavedMixesQuery } from '../../../store/recipeApi';
 import { radii } from '../../../theme/layout';
 import { useAppTheme } from '../../../theme/theme';
 import { AddStatus } from './AddStatus';
@@ -41,10 +40,19 @@ export function SavedMixPicker({ recipe, onClosed }: { recipe: Recipe; onClosed:
   const controller = useModalController(onClosed);
   const [searchText, setSearchText] = useState('');
   const { data: savedMixes, isError, refetch } = useListSavedMixesQuery(searchText);
+  const { data: houseMediums = [] } = useListSavedHouseMediumsQuery();
 
   function addMix(savedMix: SavedMix) {
     haptics.playSelection();
-    editRecipe(current => appendSavedMix(current, savedMix, idGenerator.createId));
+    editRecipe(current => {
+      const extendedRecipe = appendUsedHouseMediums(
+        current,
+        savedMix.lines,
+        houseMediums,
+        idGenerator.createId,
+      );
+      return extendedRecipe && appendSavedMix(extendedRecipe, savedMix, idGenerator.createId);
+    });
     controller.closeModal();
   }
 
