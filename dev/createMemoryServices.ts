@@ -4,6 +4,7 @@ import type { ImageEncoder } from '../src/services/imageEncoder';
 import type { KeyValueStorage } from '../src/services/keyValueStorage';
 import { createPhotoStorage } from '../src/services/photoStorage';
 import type { Services } from '../src/services/services';
+import { createTaskQueue } from '../src/utils/taskQueue';
 import { createFakeBilling } from './fakeBilling';
 import { createFaultInjector, type FaultInjector } from './faultInjector';
 import { createMemoryArchiver } from './memoryArchiver';
@@ -34,16 +35,19 @@ export function injectDatabaseFaults(driver: SqlJsDriver, faults: FaultInjector)
 
 function createMemoryKeyValueStorage(faults: FaultInjector): KeyValueStorage {
   const values = new Map<string, string>();
+  const enqueueTask = createTaskQueue();
   return {
-    getItem: async key => values.get(key) ?? null,
-    async setItem(key, value) {
-      await faults.interceptWrite('keyValue');
-      values.set(key, value);
-    },
-    async removeItem(key) {
-      await faults.interceptWrite('keyValue');
-      values.delete(key);
-    },
+    getItem: key => enqueueTask(async () => values.get(key) ?? null),
+    setItem: (key, value) =>
+      enqueueTask(async () => {
+        await faults.interceptWrite('keyValue');
+        values.set(key, value);
+      }),
+    removeItem: key =>
+      enqueueTask(async () => {
+        await faults.interceptWrite('keyValue');
+        values.delete(key);
+      }),
   };
 }
 
@@ -80,6 +84,7 @@ export function createMemoryServices(sqlJs: SqlJsStatic, databaseFile?: Uint8Arr
     locale: { languageTag: 'en-US', decimalSeparator: '.', lengthUnit: 'in', currencyCode: 'USD' },
     photoPicker: {
       selectPhotos: async () => ({ status: 'selected', uris: ['file:///library/photo.jpg'] }),
+      findInterruptedCapture: async () => null,
       capturePhoto: async () => ({ status: 'selected', uris: ['file:///camera/photo.jpg'] }),
     },
     photoStorage: createPhotoStorage(fileSystem, createFakeImageEncoder(fileSystem)),

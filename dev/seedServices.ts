@@ -13,10 +13,6 @@ export async function seedDatabase(database: SqlDriver, logbook: Logbook): Promi
   await writeLogbook(database, logbook);
 }
 
-export function getPhotoFileNames(logbook: Logbook): string[] {
-  return logbook.pours.flatMap(pour => pour.photos.map(photo => photo.fileName));
-}
-
 /** Stores `contents` as every variant of the photo `fileName`. */
 export function seedPhotoFiles(
   { fileSystem, photoStorage }: MemoryServices,

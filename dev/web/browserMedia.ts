@@ -25,7 +25,7 @@ export function createBrowserPhotoPicker(isPermissionDenied: boolean): PhotoPick
     if (files.length === 0) return { status: 'canceled' };
     return { status: 'selected', uris: files.slice(0, maxCount).map(file => URL.createObjectURL(file)) };
   }
-  return { selectPhotos, capturePhoto: () => selectPhotos(1) };
+  return { selectPhotos, capturePhoto: () => selectPhotos(1), findInterruptedCapture: async () => null };
 }
 
 export function createCanvasImageEncoder(fileSystem: MemoryFileSystem): ImageEncoder {

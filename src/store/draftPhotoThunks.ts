@@ -13,13 +13,16 @@ export type PhotoFailure =
   ImportFailure | { code: `${PhotoSource}Denied` | 'cameraUnavailable' | 'unexpected' };
 
 async function launchPicker(
-  { photoPicker, keyValueStorage }: Services,
+  { photoPicker, keyValueStorage, clock }: Services,
   source: PhotoSource,
   session: DraftSession,
 ): Promise<PhotoPickerResult> {
   if (source === 'library') return photoPicker.selectPhotos(MAX_PHOTO_COUNT - session.draft.photos.length);
   // Android may terminate the app behind the camera, and the persistence middleware does not await its writes.
-  await keyValueStorage.setItem('draft', JSON.stringify(session));
+  await keyValueStorage.setItem(
+    'draft',
+    JSON.stringify({ ...session, captureStartedAt: clock.getTimestamp() }),
+  );
   return photoPicker.capturePhoto();
 }
 

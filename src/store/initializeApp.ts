@@ -12,24 +12,19 @@ import type { AppThunk } from './store';
 export function initializeApp(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
     const { database, fileSystem, crashReporter } = services;
-    await Promise.all([
+    const [isDraftReadable] = await Promise.all([
+      dispatch(loadRecoveredDraft()),
       dispatch(loadSettings()),
       dispatch(loadEntitlement()),
       dispatch(loadMixingSession()),
-      fileSystem.deleteTemporaryFiles().catch(crashReporter.reportError),
-      database.openConnection(),
     ]);
+    // After loadRecoveredDraft, which may import a temporary file of the camera.
+    await fileSystem.deleteTemporaryFiles().catch(crashReporter.reportError);
+    await database.openConnection();
     const { isNewDatabase } = await migrateDatabase(database);
 
-    try {
-      await dispatch(loadRecoveredDraft());
-    } catch (error) {
-      // An unreadable recovery copy may reference photos, so none are deleted.
-      crashReporter.reportError(error);
-      return;
-    }
-    // A new database references no photo, so the cleanup would delete every existing file.
-    if (isNewDatabase) return;
+    // In both cases, the cleanup could delete photos whose references are only unavailable.
+    if (isNewDatabase || !isDraftReadable) return;
     deleteOrphanedPhotos(services, () => getDraftFileNames(selectDraftSession(getState()))).catch(
       crashReporter.reportError,
     );

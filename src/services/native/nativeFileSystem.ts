@@ -7,10 +7,12 @@ import type { FileSystem } from '../fileSystem';
 const TEMPORARY_DIRECTORY = `${RNFS.CachesDirectoryPath}/logbook`;
 const LOW_STORAGE_BYTE_COUNT = 10_000_000;
 
+/** Matches the cache files of react-native-image-picker on Android. */
+export const ANDROID_PICKER_FILE_PATTERN = /^rn_image_picker_lib_temp_/;
+
 /** Names that libraries create, and never delete, in the system's cache and temporary directories. */
 const LIBRARY_FILE_PATTERNS = [
-  // react-native-image-picker on Android
-  /^rn_image_picker_lib_temp_/,
+  ANDROID_PICKER_FILE_PATTERN,
   // react-native-image-picker on iOS, and the document picker's local copies
   /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}(\.\w+)?$/i,
   // The iOS document picker

@@ -1,8 +1,11 @@
 import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary, type ImagePickerResponse } from 'react-native-image-picker';
 import { PERMISSIONS, request as requestPermission } from 'react-native-permissions';
 import { AppError } from '../../models/errors';
+import { toFileUri } from '../../utils/fileUris';
 import type { PhotoPicker, PhotoPickerResult } from '../photoPicker';
+import { ANDROID_PICKER_FILE_PATTERN } from './nativeFileSystem';
 
 let isPickerOpen = false;
 
@@ -49,5 +52,15 @@ export const nativePhotoPicker: PhotoPicker = {
       if (permissionStatus !== 'granted') return { status: 'permissionDenied' };
     }
     return runPicker(1, () => launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' }));
+  },
+
+  async findInterruptedCapture(startedAt) {
+    const files = await RNFS.readDir(RNFS.CachesDirectoryPath);
+    // The library creates an empty file before it opens the camera.
+    const capture = files.find(
+      ({ name, size, mtime }) =>
+        ANDROID_PICKER_FILE_PATTERN.test(name) && size > 0 && Number(mtime) >= startedAt,
+    );
+    return capture ? toFileUri(capture.path) : null;
   },
 };

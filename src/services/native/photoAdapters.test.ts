@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request as requestPermission } from 'react-native-permissions';
 import { nativeImageEncoder } from './nativeImageEncoder';
@@ -11,6 +12,7 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
+jest.mock('react-native-fs', () => ({ readDir: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 jest.mock('react-native-permissions', () => ({
   PERMISSIONS: { IOS: { CAMERA: 'ios.permission.CAMERA' } },
@@ -30,6 +32,17 @@ describe('nativePhotoPicker', () => {
 
   it('truncates the selection to maxCount', async () => {
     expect(await nativePhotoPicker.selectPhotos(2)).toEqual({ status: 'selected', uris: ['a', 'b'] });
+  });
+
+  it.each([
+    ['a capture after startedAt', { size: 9, mtime: new Date(2000) }, 'file:///cache/a.jpg'],
+    ['an earlier capture', { size: 9, mtime: new Date(500) }, null],
+    ['an empty file', { size: 0, mtime: new Date(2000) }, null],
+  ])('evaluates %s as an interrupted capture', async (_description, file, expectedUri) => {
+    RNFS.readDir.mockResolvedValue([
+      { name: 'rn_image_picker_lib_temp_a.jpg', path: '/cache/a.jpg', ...file },
+    ]);
+    expect(await nativePhotoPicker.findInterruptedCapture(1000)).toBe(expectedUri);
   });
 
   it('rejects a maxCount of 0', async () => {

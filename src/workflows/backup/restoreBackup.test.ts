@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { strToU8 } from 'fflate';
 import { readFileSync } from 'node:fs';
-import { getPhotoFileNames, seedPhotoFiles } from '../../../dev/seedServices';
+import { seedPhotoFiles } from '../../../dev/seedServices';
 import {
   createArchive,
   createArchiveOf,
@@ -24,6 +24,7 @@ import fixtureRecords from '../../../dev/testing/fixtures/database-v1.json';
 import { pourArbitrary } from '../../../dev/testing/pourArbitrary';
 import { readLogbook } from '../../database/logbookRepository';
 import { countPoursChangedSince, getPour } from '../../database/pourRepository';
+import { getPhotoFileNames } from '../../models/pour';
 import { deletePour } from '../deletePour';
 import { savePour } from '../savePour';
 
@@ -137,7 +138,7 @@ describe('restoring into an existing logbook', () => {
     const services = await createTestServices({ pours: [buildPour({ photos: [buildPhoto()] })] });
     const initialState = await readDeviceState(services);
     const archive = await createArchive(services);
-    await services.photoStorage.deletePhotos(getPhotoFileNames(initialState));
+    await services.photoStorage.deletePhotos([...getPhotoFileNames(initialState.pours)]);
 
     await restoreArchive(services, archive);
 
