@@ -132,7 +132,8 @@ const INDEXES = [
   'CREATE INDEX pour_tag_by_tag ON pour_tag (tag_row_id)',
   'CREATE INDEX mix_by_name ON mix (name_key)',
   'CREATE INDEX recipe_line_by_paint ON recipe_line (paint_row_id, pour_row_id)',
-  'CREATE INDEX recipe_line_by_label ON recipe_line (kind, label_key) WHERE label_key IS NOT NULL',
+  `CREATE INDEX recipe_line_by_label ON recipe_line (kind, label_key, is_per_cup, mix_id IS NULL, mix_id)
+     WHERE label_key IS NOT NULL`,
 ];
 
 export const INITIAL_SCHEMA = [...LIBRARY_TABLES, ...POUR_TABLES, ...RECIPE_TABLES, ...INDEXES];

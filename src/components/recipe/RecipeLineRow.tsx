@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/I18nProvider';
-import type { RecipeLine } from '../../models/recipe';
+import { getVisibleRatio, type RecipeLine } from '../../models/recipe';
 import { AppText } from '../AppText';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { RecipeLineIcon } from './RecipeLineIcon';
@@ -9,8 +9,8 @@ import { RecipeLineIcon } from './RecipeLineIcon';
 export function RecipeLineRow({ line, ...rowProps }: { line: RecipeLine } & Partial<ListRowProps>) {
   const { t } = useTranslation();
   const { formatAmount, formatLineCaption, formatLineName } = useFormatters();
-  const hasRatio = line.ratioParts !== null && line.amountUnit !== 'parts';
-  const ratioText = hasRatio && t('terms.ratio', { parts: formatAmount(line.ratioParts, 'parts') });
+  const ratioParts = getVisibleRatio(line);
+  const ratioText = ratioParts !== null && t('terms.ratio', { parts: formatAmount(ratioParts, 'parts') });
 
   return (
     <ListRow
