@@ -7,12 +7,12 @@ import {
   launchApp,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   restartApp,
   selectDate,
-  swipeDown,
 } from '../dev/testing/renderApp';
-import { openWizardAtStep } from '../dev/testing/wizardSteps';
+import { openWizardAtStep, swipeWizardDown } from '../dev/testing/wizardSteps';
 
 const WHITE = buildPaint({ brand: 'Amsterdam', colorName: 'Titanium White' });
 const BLUE = buildPaint({ brand: 'Golden', colorName: 'Phthalo Blue' });
@@ -28,7 +28,7 @@ describe('a fresh install with an active subscription', () => {
   });
 
   it('requires 3 pours for Insights', async () => {
-    await pressControl('tab', 'Insights');
+    await pressTab('Insights');
 
     expect(screen.getByText('Log 3 more pours to unlock')).toBeOnTheScreen();
   });
@@ -122,7 +122,7 @@ describe('swiping down on a draft with a title', () => {
     await renderApp();
     await openWizardAtStep('basics');
     await enterText('Title', 'Blue Bloom');
-    await swipeDown('wizard-swipe');
+    await swipeWizardDown();
   });
 
   it('opens the discard dialog', () => {
@@ -190,7 +190,7 @@ describe('Insights for pours rated 5, 3 and 4 with two techniques', () => {
         buildPour({ rating: 4, techniqueId: 'bloom' }),
       ],
     });
-    await pressControl('tab', 'Insights');
+    await pressTab('Insights');
   });
 
   it('displays the three totals', () => {
@@ -208,22 +208,22 @@ describe('Insights for pours rated 5, 3 and 4 with two techniques', () => {
 
 it('decrements the usage count of a paint when one of its pours is deleted', async () => {
   await renderApp({ pours: [buildPourWithPaints([BLUE], { title: 'Reef' }), buildPourWithPaints([BLUE])] });
-  await pressControl('tab', 'Paints');
+  await pressTab('Paints');
   expect(screen.getByText('Golden · 2 pours')).toBeOnTheScreen();
 
-  await pressControl('tab', 'Gallery');
+  await pressTab('Gallery');
   await pressButton(/^Reef/);
   await pressButton('More');
   await pressButton('Delete');
   await pressButton('Delete');
-  await pressControl('tab', 'Paints');
+  await pressTab('Paints');
 
   expect(screen.getByText('Golden · 1 pour')).toBeOnTheScreen();
 });
 
 it('reverts the unit control with a toast when the write fails', async () => {
   const services = await renderApp();
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   services.faults.rejectWrites('fail');
 
   await pressControl('radio', 'cm');

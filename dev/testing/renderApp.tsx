@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
+import { TAB_ROLE } from '../../src/components/accessibility';
 import type { Logbook } from '../../src/models/logbook';
 import type { DatePickerProps } from '../../src/services/nativeComponents';
 import type { MemoryServices } from '../createMemoryServices';
@@ -12,9 +13,9 @@ import { createTestServices } from './createTestServices';
 export const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
-// Enough to close a dialog, close the sheet below it, and load the next screen.
-const UPDATE_CYCLE_COUNT = 3;
-const UPDATE_CYCLE_MS = 250;
+// Enough to close a dialog, close the sheet below it, load the next screen and enable its ActionBar.
+const UPDATE_CYCLE_COUNT = 4;
+const UPDATE_CYCLE_MS = 300;
 
 jest.useFakeTimers();
 
@@ -68,6 +69,14 @@ export async function pressControl(role: string, name: string | RegExp): Promise
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
+}
+
+export function queryTab(name: string | RegExp) {
+  return screen.queryByRole(TAB_ROLE, { name });
+}
+
+export function pressTab(name: string | RegExp): Promise<void> {
+  return pressControl(TAB_ROLE, name);
 }
 
 /** Replaces the text of the field labeled `label`. */

@@ -1,8 +1,10 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { WIZARD_STEPS, type DraftSession, type WizardStep } from '../../src/models/draft';
 import type { Logbook } from '../../src/models/logbook';
+import { IS_WIZARD_PAGE_SHEET } from '../../src/navigation/routes';
 import type { MemoryServices } from '../createMemoryServices';
 import { createTestServices } from './createTestServices';
-import { enterText, launchApp, pressButton, pressControl } from './renderApp';
+import { enterText, flushUpdates, launchApp, pressButton, pressControl, swipeDown } from './renderApp';
 
 /** From the Gallery, starts a new pour and completes the steps before `step`: "Blue Bloom", 4 stars, Dutch pour. */
 export async function openWizardAtStep(step: WizardStep): Promise<void> {
@@ -27,4 +29,13 @@ export async function resumeWizard(
   await launchApp(services);
   await pressButton('Continue');
   return services;
+}
+
+/** A page sheet reports the system's swipe only if the wizard has asked to prevent its dismissal. */
+export async function swipeWizardDown(): Promise<void> {
+  if (!IS_WIZARD_PAGE_SHEET) return swipeDown('wizard-swipe');
+  const nativeScreen = screen.UNSAFE_getAllByType('RNSModalScreen').at(-1);
+  const eventName = nativeScreen.props.preventNativeDismiss ? 'nativeDismissCancelled' : 'dismissed';
+  fireEvent(nativeScreen, eventName, { nativeEvent: { dismissCount: 1 } });
+  await flushUpdates();
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { spacing } from '../theme/layout';
+import { spacing, useHasLargeText } from '../theme/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -34,6 +34,8 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
+  const valueText = value !== undefined && <AppText color="onSurfaceVariant">{value}</AppText>;
   const contentStyle = [styles.content, Boolean(accessory) && styles.contentBeforeAccessory, style];
   const content = (
     <>
@@ -47,9 +49,10 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {hasLargeText && valueText}
         {details}
       </View>
-      {value !== undefined && <AppText color="onSurfaceVariant">{value}</AppText>}
+      {!hasLargeText && valueText}
       {trailing}
       {hasChevron && <Icon name="chevron-right" />}
     </>

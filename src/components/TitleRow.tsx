@@ -26,5 +26,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.medium,
   },
   displayRow: { minHeight: MIN_TOUCH_SIZE },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga would use a basis of 0, and the row would never wrap.
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -21,7 +21,7 @@ import type { RootState } from '../store/store';
 import { useEntitlementRefresh } from '../store/useEntitlementRefresh';
 import { MOTION_DURATION_MS } from '../theme/layout';
 import { getNavigationTheme, useAppTheme } from '../theme/theme';
-import type { RootStackParamList } from './routes';
+import { IS_WIZARD_PAGE_SHEET, type RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -48,7 +48,10 @@ export function RootNavigator() {
             <Stack.Screen
               name="PourWizard"
               component={PourWizardScreen}
-              options={{ ...SLIDE_UP_OPTIONS, presentation: 'modal' }}
+              options={{
+                ...SLIDE_UP_OPTIONS,
+                presentation: IS_WIZARD_PAGE_SHEET ? 'modal' : 'fullScreenModal',
+              }}
             />
             <Stack.Screen name="PourAgain" component={PourAgainScreen} options={SLIDE_UP_OPTIONS} />
             <Stack.Screen name="MixingGuide" component={MixingGuideScreen} />

@@ -1,5 +1,12 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
+
+/**
+ * An iPhone presents the wizard as a page sheet, below the status bar and with the system's swipe gesture.
+ * An iPad's page sheet does not reach the bottom of the window, which keyboard avoidance requires.
+ */
+export const IS_WIZARD_PAGE_SHEET = Platform.OS === 'ios' && !Platform.isPad;
 
 export type TabParamList = {
   Gallery: undefined;

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from './typography';
 
 export const spacing = {
   extraSmall: 4,
@@ -29,4 +30,9 @@ export const centeredColumn = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alig
 /** Returns true if the window is wide enough to display a list beside its detail. */
 export function useIsSplitView(): boolean {
   return useWindowDimensions().width >= MIN_SPLIT_VIEW_WIDTH;
+}
+
+/** Returns true if the system font is too large for a label and its value to share a row. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= MAX_COMPACT_FONT_SCALE;
 }

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../accessibility';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -28,7 +28,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast]);

@@ -19,7 +19,7 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps) {
       onPress={() => onChange(!isOn)}
       accessory={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           color={colors.primary}
           value={isOn}
           onValueChange={onChange}

@@ -59,13 +59,15 @@ export function BottomSheet({
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
-        style={[styles.container, { paddingTop: insets.top + spacing.large }]}
+        style={[styles.container, { paddingTop: insets.top + spacing.small }]}
       >
         <Animated.View
           style={[
             styles.sheet,
             isFullHeight && styles.fill,
             { backgroundColor: colors.background, paddingBottom: insets.bottom },
+            // Separates the sheet from the backdrop in the dark theme.
+            { boxShadow: `0 0 0 1px ${colors.outlineVariant}` },
             swipeStyle,
           ]}
         >

@@ -46,18 +46,20 @@ export function ModalLayer({ controller, label, animation, onRequestClose, child
       {...{ [dismissalEvent]: controller.handleDismissed }}
     >
       {/* An Android modal is a separate window, outside the gesture root of the app. */}
-      <GestureHandlerRootView
-        onAccessibilityEscape={onRequestClose}
-        style={[styles.root, !controller.isVisible && styles.closing]}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onRequestClose}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-        <ToastHost />
+      <GestureHandlerRootView style={styles.root}>
+        <View
+          onAccessibilityEscape={onRequestClose}
+          style={[styles.root, !controller.isVisible && styles.closing]}
+        >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onRequestClose}
+            style={[StyleSheet.absoluteFill, styles.backdropButton]}
+          />
+          {children}
+          <ToastHost />
+        </View>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -66,5 +68,6 @@ export function ModalLayer({ controller, label, animation, onRequestClose, child
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   root: { flex: 1 },
+  backdropButton: { outlineStyle: 'solid', outlineWidth: 0 },
   closing: { pointerEvents: 'none' },
 });

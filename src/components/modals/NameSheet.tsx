@@ -9,6 +9,7 @@ import { TextField } from '../fields/TextField';
 import { useAsyncAction } from '../useAsyncAction';
 import { BottomSheet } from './BottomSheet';
 import { useModalController } from './useModalController';
+import { useSheetAutoFocus } from './useSheetAutoFocus';
 
 /** `nextAction` runs after the sheet has been dismissed. */
 export type NameSubmission =
@@ -39,6 +40,7 @@ export function NameSheet({
   const { formatTextError } = useFormatters();
   const controller = useModalController(onClosed);
   const { isRunning, error, runAction } = useAsyncAction();
+  const inputRef = useSheetAutoFocus(true);
   const [name, setName] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -68,8 +70,8 @@ export function NameSheet({
       }
     >
       <TextField
-        autoFocus
         selectTextOnFocus
+        ref={inputRef}
         label={t('common.name')}
         placeholder={placeholder}
         value={name}

@@ -8,6 +8,7 @@ import { parsePurchaseUrl, type PaintInput } from '../../models/paintInput';
 import { listBrandSuggestions, listColorSuggestions, setColorName } from '../../models/paintSuggestions';
 import { spacing } from '../../theme/layout';
 import { TextField } from '../fields/TextField';
+import { useSheetAutoFocus } from '../modals/useSheetAutoFocus';
 import { PaintSuggestionField } from './PaintSuggestionField';
 import { SwatchField } from './SwatchField';
 
@@ -28,9 +29,10 @@ export function PaintFields({
   hasLinkField,
   isSubmitted,
   libraryPaints,
-  isLinkAutoFocused,
+  isLinkAutoFocused = false,
 }: PaintFieldsProps) {
   const { t } = useTranslation();
+  const linkRef = useSheetAutoFocus(isLinkAutoFocused);
   const { formatTextError } = useFormatters();
   const brandRef = useRef<TextInput>(null);
   const colorSuggestions = useMemo(() => listColorSuggestions(libraryPaints), [libraryPaints]);
@@ -80,7 +82,7 @@ export function PaintFields({
           placeholder={t('paints.fields.linkPlaceholder')}
           value={input.linkText}
           errorMessage={getLinkError()}
-          autoFocus={isLinkAutoFocused}
+          ref={linkRef}
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

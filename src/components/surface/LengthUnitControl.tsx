@@ -8,6 +8,7 @@ export function LengthUnitControl({ unit, onChange }: LengthUnitControlProps) {
   const { t } = useTranslation();
   return (
     <SegmentedControl
+      isCompact
       label={t('surface.unit')}
       values={LENGTH_UNITS}
       selectedValue={unit}

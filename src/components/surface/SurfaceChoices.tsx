@@ -6,6 +6,8 @@ import { ChipGroup } from '../ChipGroup';
 import { FormField } from '../fields/FormField';
 import type { IconName } from '../Icon';
 
+const MIN_VISIBLE_CHIP_COUNT = 3;
+
 const SHAPE_ICONS: Record<SurfaceShape, IconName> = {
   rectangle: 'rectangle-outline',
   square: 'square-outline',
@@ -22,7 +24,7 @@ export function SurfaceChoices({ input, onChange }: SurfaceChoicesProps) {
   return (
     <>
       <FormField label={t('surface.type')}>
-        <ChipGroup isScrollable>
+        <ChipGroup isScrollable startsAtEnd={SURFACE_TYPES.indexOf(input.type) >= MIN_VISIBLE_CHIP_COUNT}>
           {SURFACE_TYPES.map(type => (
             <Chip
               key={type}
@@ -34,7 +36,7 @@ export function SurfaceChoices({ input, onChange }: SurfaceChoicesProps) {
         </ChipGroup>
       </FormField>
       <FormField label={t('surface.shape')}>
-        <ChipGroup isScrollable>
+        <ChipGroup isScrollable startsAtEnd={SURFACE_SHAPES.indexOf(input.shape) >= MIN_VISIBLE_CHIP_COUNT}>
           {SURFACE_SHAPES.map(shape => (
             <Chip
               key={shape}

@@ -3,7 +3,7 @@ export const paywall = {
   benefits: {
     recipes: 'Every recipe, beside its photos',
     scaling: 'Amounts scaled to any canvas',
-    insights: 'See which techniques work for you',
+    insights: 'See which techniques work best',
   },
   plansLabel: 'Plans',
   planNames: { yearly: 'Yearly', monthly: 'Monthly' },

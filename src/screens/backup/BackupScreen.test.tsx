@@ -12,6 +12,7 @@ import {
   launchApp,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
 } from '../../../dev/testing/renderApp';
 
@@ -20,7 +21,7 @@ const EDITED_POURS = LOCAL_POURS.map(pour => ({ ...pour, rating: 1 }));
 
 async function openBackupScreen() {
   const services = await renderApp({ pours: LOCAL_POURS });
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   await pressButton(/^Back up and export/);
   return services;
 }

@@ -7,7 +7,7 @@ import peony from '../../assets/artwork/peony.jpg';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { useAppNavigation } from '../../navigation/routes';
-import { COVER_ASPECT_RATIO, radii, shadows, spacing } from '../../theme/layout';
+import { COVER_ASPECT_RATIO, radii, shadows } from '../../theme/layout';
 import { useAppTheme } from '../../theme/theme';
 import { LOG_POUR_BUTTON_INSET } from './LogPourButton';
 
@@ -43,7 +43,7 @@ function IllustrationImage({ source, style }: { source: number; style: StyleProp
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, paddingBottom: LOG_POUR_BUTTON_INSET - spacing.extraLarge },
+  container: { flex: 1, paddingBottom: LOG_POUR_BUTTON_INSET },
   illustration: { width: '88%', maxWidth: 300, aspectRatio: 1.5 },
   painting: {
     position: 'absolute',

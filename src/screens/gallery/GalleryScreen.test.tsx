@@ -6,6 +6,7 @@ import {
   PHONE_SIZE,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   resizeWindow,
   selectDate,
@@ -255,7 +256,7 @@ describe('split view', () => {
   it('opens no route on collapse while another tab is focused', async () => {
     await renderTabletApp();
     await pressButton(/^Peony/);
-    await pressControl('tab', 'Insights');
+    await pressTab('Insights');
 
     await resizeWindow(PHONE_SIZE);
 

@@ -7,7 +7,7 @@ import {
   buildSale,
   buildTechnique,
 } from '../../../dev/testing/builders';
-import { enterText, pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { enterText, pressButton, pressTab, renderApp } from '../../../dev/testing/renderApp';
 import { createRange } from '../../utils/arrays';
 import { ChartBars } from './ChartBars';
 
@@ -18,7 +18,7 @@ const POURS = [
 ];
 
 function openInsights() {
-  return pressControl('tab', 'Insights');
+  return pressTab('Insights');
 }
 
 async function renderInsights(records) {
@@ -28,7 +28,7 @@ async function renderInsights(records) {
 
 it('locks again when a deletion leaves two pours', async () => {
   await renderInsights({ pours: POURS });
-  await pressControl('tab', 'Gallery');
+  await pressTab('Gallery');
   await pressButton(/^Reef/);
   await pressButton('More');
   await pressButton(/^Delete/);

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { TAB_ROLE } from '../../components/accessibility';
 import { IconCircle } from '../../components/IconCircle';
 import { Touchable } from '../../components/Touchable';
 import type { MixingStep } from '../../models/mixingPlan';
@@ -39,7 +40,7 @@ export function CupStrip({ steps, session: { stepIndex, checkedKeys }, onSelect 
     return (
       <Touchable
         key={index}
-        role="tab"
+        role={TAB_ROLE}
         aria-label={formatStepLabel(t, step, steps)}
         aria-selected={index === stepIndex}
         onPress={() => onSelect(index)}

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.medium,
   },
-  labels: { flexGrow: 1, flexShrink: 1 },
+  labels: { flexGrow: 1, maxWidth: '100%' },
 });

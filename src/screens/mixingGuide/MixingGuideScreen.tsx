@@ -43,7 +43,6 @@ function MixingGuide({ session }: { session: MixingSession }) {
   const step = steps[stepIndex];
   if (!step) throw new RangeError(`No mixing step: stepIndex=${stepIndex}, stepCount=${steps.length}`);
   const nextStep = steps[stepIndex + 1];
-  const size = formatSize(repeatValues.surface);
 
   const selectStep = (index: number) => dispatch(setMixingStep(index));
   const goBack = () => (stepIndex > 0 ? selectStep(stepIndex - 1) : navigation.goBack());
@@ -53,10 +52,10 @@ function MixingGuide({ session }: { session: MixingSession }) {
   return (
     <>
       <StepHeader
-        title={
-          size ? t('repeat.guide.titleWithSize', { title: repeatValues.title, size }) : repeatValues.title
-        }
-        subtitle={formatStepPosition(t, step, steps)}
+        title={repeatValues.title}
+        subtitle={[formatStepPosition(t, step, steps), formatSize(repeatValues.surface)]
+          .filter(Boolean)
+          .join(' · ')}
         onClose={navigation.goBack}
       />
       <CupStrip steps={steps} session={session} onSelect={selectStep} />
@@ -64,7 +63,7 @@ function MixingGuide({ session }: { session: MixingSession }) {
         <StepChecklist step={step} session={session} />
         {estimate && <EstimateNotice estimate={estimate} />}
       </ScrollContent>
-      <ActionBar>
+      <ActionBar stepKey={stepIndex}>
         <Button label={t('common.back')} variant="neutral" onPress={goBack} />
         {nextStep ? (
           <Button

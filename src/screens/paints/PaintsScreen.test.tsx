@@ -6,6 +6,7 @@ import {
   PHONE_SIZE,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   resizeWindow,
   swipeDown,
@@ -26,7 +27,7 @@ const RECORDS = {
 
 async function openPaints() {
   const services = await renderApp(RECORDS);
-  await pressControl('tab', 'Paints');
+  await pressTab('Paints');
   return services;
 }
 
@@ -78,7 +79,7 @@ describe('paint list', () => {
       { sql: 'PRAGMA ignore_check_constraints = ON', parameters: [] },
       { sql: 'UPDATE paint SET purchase_url = ?', parameters: ['tel:5550100'] },
     ]);
-    await pressControl('tab', 'Paints');
+    await pressTab('Paints');
 
     await pressButton('Buy Teal again');
 

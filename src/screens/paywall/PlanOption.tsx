@@ -33,17 +33,17 @@ export function PlanOption({ plan, savingPercent, isSelected, isDisabled, onSele
         { backgroundColor: colors.surface, borderColor: isSelected ? colors.primary : colors.outlineVariant },
       ]}
     >
+      <Icon
+        name={isSelected ? 'check-circle' : 'circle-outline'}
+        color={isSelected ? 'primary' : undefined}
+      />
       <View style={styles.name}>
-        <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          color={isSelected ? 'primary' : undefined}
-        />
         <AppText variant="bodyStrong">{t(`paywall.planNames.${plan.id}`)}</AppText>
         {savingPercent !== null && (
           <Badge tone="success" label={t('paywall.saving', { percent: savingPercent })} />
         )}
       </View>
-      <AppText variant="bodyStrong">
+      <AppText variant="bodyStrong" align="right" style={styles.price}>
         {plan.displayPrice}
         <AppText variant="secondary" color="onSurfaceVariant">
           {t(`paywall.periods.${plan.id}`)}
@@ -56,15 +56,14 @@ export function PlanOption({ plan, savingPercent, isSelected, isDisabled, onSele
 const styles = StyleSheet.create({
   option: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
+    gap: spacing.small,
     minHeight: PLAN_OPTION_HEIGHT,
     padding: 13,
     borderWidth: 1,
     borderRadius: radii.card,
   },
   selectedOption: { padding: 12, borderWidth: 2 },
-  name: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
+  price: { maxWidth: '50%' },
 });

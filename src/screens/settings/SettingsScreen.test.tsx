@@ -8,13 +8,14 @@ import {
   launchApp,
   pressButton,
   pressControl,
+  pressTab,
   restartApp,
 } from '../../../dev/testing/renderApp';
 
 async function openSettings(serviceOverrides = {}) {
   const services = { ...(await createTestServices()), ...serviceOverrides };
   await launchApp(services);
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   return services;
 }
 
@@ -46,7 +47,7 @@ describe('defaults', () => {
     await selectCurrency('JPY');
 
     await restartApp(services);
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
 
     expect(screen.getByRole('button', { name: 'Currency, JPY' })).toBeOnTheScreen();
   });

@@ -6,6 +6,7 @@ import {
   flushUpdates,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
 } from '../../../dev/testing/renderApp';
 import { getPour } from '../../database/pourRepository';
@@ -19,7 +20,7 @@ const GALAXY = buildTechnique({ name: 'Galaxy' });
 
 async function openManager(rowName, records) {
   const services = await renderApp(records);
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   await pressButton(rowName);
   return services;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 import { ToastHost } from '../../components/feedback/ToastHost';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { WriteErrorNotice } from '../../components/feedback/WriteErrorNotice';
@@ -9,6 +9,7 @@ import { useAndroidBack } from '../../components/useAndroidBack';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { getAdjacentStep, type DraftSession, type WizardStep } from '../../models/draft';
 import { getInvalidSteps, validateDraft } from '../../models/draftValidation';
+import { IS_WIZARD_PAGE_SHEET } from '../../navigation/routes';
 import { useCurrentDate, useServices } from '../../services/platformContext';
 import { selectDraftSession, setDraftStep } from '../../store/draftSlice';
 import { saveDraft } from '../../store/draftThunks';
@@ -73,7 +74,7 @@ function PourWizard({ session }: { session: DraftSession }) {
 
   const saveProps = { isStepValid, isSaving, onSave: () => runAction(savePour) };
   return (
-    <Screen hasTopInset={Platform.OS !== 'ios'}>
+    <Screen hasTopInset={!IS_WIZARD_PAGE_SHEET}>
       <WizardHeader
         mode={session.mode}
         step={session.step}
@@ -89,6 +90,7 @@ function PourWizard({ session }: { session: DraftSession }) {
         onOpenStep={openStep}
       />
       <WizardFooter
+        step={session.step}
         onBack={openPreviousStep ?? wizardExit.requestExit}
         onNext={nextStep && (() => openStep(nextStep))}
         {...saveProps}

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
+import type { WizardStep } from '../../models/draft';
 
 type WizardFooterProps = {
+  step: WizardStep;
   isStepValid: boolean;
   isSaving: boolean;
   onBack: () => void;
@@ -14,10 +16,18 @@ type WizardFooterProps = {
   children: ReactNode;
 };
 
-export function WizardFooter({ isStepValid, isSaving, onBack, onNext, onSave, children }: WizardFooterProps) {
+export function WizardFooter({
+  step,
+  isStepValid,
+  isSaving,
+  onBack,
+  onNext,
+  onSave,
+  children,
+}: WizardFooterProps) {
   const { t } = useTranslation();
   return (
-    <ActionBar header={children}>
+    <ActionBar stepKey={step} header={children}>
       <Button variant="neutral" label={t('common.back')} isDisabled={isSaving} onPress={onBack} />
       {onNext ? (
         <Button isExpanded label={t('common.next')} isDisabled={!isStepValid || isSaving} onPress={onNext} />

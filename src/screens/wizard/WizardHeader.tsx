@@ -7,6 +7,7 @@ import { useSwipeDown } from '../../components/modals/useSwipeDown';
 import { StepHeader } from '../../components/StepHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { WIZARD_STEPS, type DraftSession } from '../../models/draft';
+import { IS_WIZARD_PAGE_SHEET } from '../../navigation/routes';
 import { centeredColumn, spacing } from '../../theme/layout';
 
 type WizardHeaderProps = Pick<DraftSession, 'mode' | 'step'> & {
@@ -33,7 +34,7 @@ export function WizardHeader({
   useAnnouncement(`${t(`wizard.steps.${step}`)}, ${subtitle}`);
 
   return (
-    <GestureDetector gesture={swipeGesture}>
+    <GestureDetector gesture={swipeGesture.enabled(!IS_WIZARD_PAGE_SHEET)}>
       <View collapsable={false}>
         <StepHeader
           title={t(`wizard.titles.${mode}`)}
