@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { waitForAnimations } from './animations';
 
-// Exceeds React Native's default delayLongPress of 500 ms, which is the longest that the app uses.
+// Exceeds DRAG_DELAY_MS.
 const LONG_PRESS_MS = 600;
 
 /** Long-presses the center of `handle`, and drags it by `x` and `y` pixels. */

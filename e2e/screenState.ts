@@ -12,6 +12,7 @@ export type ScreenState = {
   runSteps?: (page: Page) => Promise<unknown>;
 } & ({ expectedText: string | RegExp } | { hasSkeleton: true });
 
+// Equals the constant in ToastProvider, which Node cannot import.
 const TOAST_DURATION_MS = 5000;
 
 function getSkeletons(page: Page): Locator {

@@ -3,8 +3,6 @@ import { openBackupScreen } from '../navigationSteps';
 import { pressButton } from '../preview';
 import type { ScreenState } from '../screenState';
 
-export { openBackupScreen };
-
 /** Returns steps that run `injectFault` in the page, create a backup, and press `buttonNames`. */
 function createBackupSteps(buttonNames: string[], injectFault = () => {}) {
   return async (page: Page) => {

@@ -6,8 +6,6 @@ import { getPourCards, scrollGridToEnd, searchPours } from '../gallerySteps';
 import { expectText, pressButton, pressControl, selectDate } from '../preview';
 import type { ScreenState } from '../screenState';
 
-export { scrollGridToEnd };
-
 /** Requests the next page after `injectFault`, and scrolls to the footer, whose role is `footerRole`. */
 async function requestNextPage(
   page: Page,
