@@ -8,6 +8,10 @@ import { loadMixingSession } from './mixingSlice';
 import { loadSettings } from './settingsSlice';
 import type { AppThunk } from './store';
 
+// The cleanup lists every photo, so it follows the first render. It must precede any import or restore,
+// whose files are unreferenced until they complete.
+const PHOTO_CLEANUP_DELAY_MS = 750;
+
 /** Loads what the first screen needs, and starts file cleanup. Rejects only if the database fails to open. */
 export function initializeApp(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
@@ -25,8 +29,9 @@ export function initializeApp(): AppThunk<Promise<void>> {
 
     // In both cases, the cleanup could delete photos whose references are only unavailable.
     if (isNewDatabase || !isDraftReadable) return;
-    deleteOrphanedPhotos(services, () => getDraftFileNames(selectDraftSession(getState()))).catch(
-      crashReporter.reportError,
-    );
+    const getCurrentDraftFileNames = () => getDraftFileNames(selectDraftSession(getState()));
+    setTimeout(() => {
+      deleteOrphanedPhotos(services, getCurrentDraftFileNames).catch(crashReporter.reportError);
+    }, PHOTO_CLEANUP_DELAY_MS);
   };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ErrorState } from '../../components/feedback/ErrorState';
@@ -19,7 +20,9 @@ const MIN_TWO_COLUMN_WIDTH = 900;
 
 export function InsightsScreen() {
   const { t } = useTranslation();
-  const { data: insights, isError, refetch } = useGetInsightsQuery(useCurrentDate());
+  const isFocused = useIsFocused();
+  // This is the slowest read, so it does not run after each write while another screen is displayed.
+  const { data: insights, isError, refetch } = useGetInsightsQuery(useCurrentDate(), { skip: !isFocused });
 
   function renderContent() {
     if (isError) return <ErrorState title={t('insights.loadError')} onRetry={refetch} />;
