@@ -8,12 +8,17 @@ const PACKAGES_TO_TRANSFORM = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@sentry',
   '@shopify/flash-list',
   'reanimated-color-picker',
   '@reduxjs/toolkit',
   'immer',
   'react-redux',
+];
+
+// Parts of those packages that are published as plain CommonJS.
+const PRECOMPILED_FILE_PATTERNS = [
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+  '/node_modules/react-native-(paper|screens|svg)/lib/commonjs/.+[.]js$',
 ];
 
 const sharedOptions = { roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'], clearMocks: true };
@@ -25,7 +30,10 @@ function createNativeProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupNativeTests.ts'],
-    transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`,
+      ...PRECOMPILED_FILE_PATTERNS,
+    ],
   };
 }
 

@@ -26,3 +26,9 @@ console.warn = (...messageParts) => {
 // The preset reports version 1000.0.0, for which Paper enables animations that React Native rejects.
 const { Platform, ReactNativeVersion } = jest.requireActual('react-native');
 Platform.constants.reactNativeVersion = ReactNativeVersion;
+
+// React's development build captures a stack trace for each element, which is slow at Jest's limit of 100.
+Error.stackTraceLimit = 10;
+
+// The preset wraps Date.now in a mock function, which would record every call from React's scheduler.
+performance.now = Date.now;
