@@ -33,7 +33,7 @@ export function createFaultInjector() {
       writeInterceptor = () => Promise.reject(createWriteError(mode));
     },
 
-    /** Rejects only the write with the zero-based `writeIndex`. Returns a function that tells if it was reached. */
+    /** Rejects only the write at `writeIndex`. The returned function returns true after that write. */
     rejectWriteAt(writeIndex: number): () => boolean {
       let writeCount = 0;
       writeInterceptor = async () => {

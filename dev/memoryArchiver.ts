@@ -1,6 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import type { ArchiveEntry, ArchiveOptions, Archiver } from '../src/services/archiver';
-import { getBaseName, type MemoryFileSystem } from './memoryFileSystem';
+import { getBaseName } from '../src/utils/fileUris';
+import type { MemoryFileSystem } from './memoryFileSystem';
 
 function reportProgress({ signal, onProgress }: ArchiveOptions, fraction: number): void {
   if (signal?.aborted) throw new Error(`Archive operation aborted: fraction=${fraction}`);

@@ -1,5 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
 import type { DirectoryEntry, FileSystem } from '../src/services/fileSystem';
+import { getBaseName, getParentDirectory } from '../src/utils/fileUris';
 import type { FaultInjector } from './faultInjector';
 
 const TEMPORARY_DIRECTORY = '/cache';
@@ -14,14 +15,6 @@ export interface MemoryFileSystem extends FileSystem {
   writeFile(path: string, contents: Uint8Array): Promise<void>;
 }
 
-function getParentPath(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
-}
-
-export function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
-
 /** Enforces the preconditions of FileSystem, so code that would fail on a phone fails here too. */
 export function createMemoryFileSystem(faults: FaultInjector): MemoryFileSystem {
   const files = new Map<string, Uint8Array>();
@@ -31,20 +24,20 @@ export function createMemoryFileSystem(faults: FaultInjector): MemoryFileSystem 
     const existingChildPaths = childPathsByDirectory.get(path);
     if (existingChildPaths) return existingChildPaths;
     const childPaths = new Set<string>();
-    addDirectory(getParentPath(path)).add(path);
+    addDirectory(getParentDirectory(path)).add(path);
     childPathsByDirectory.set(path, childPaths);
     return childPaths;
   }
 
   function addFile(path: string, contents: Uint8Array) {
-    addDirectory(getParentPath(path)).add(path);
+    addDirectory(getParentDirectory(path)).add(path);
     files.set(path, contents);
   }
 
   function removeTree(path: string) {
     childPathsByDirectory.get(path)?.forEach(removeTree);
     childPathsByDirectory.delete(path);
-    childPathsByDirectory.get(getParentPath(path))?.delete(path);
+    childPathsByDirectory.get(getParentDirectory(path))?.delete(path);
     files.delete(path);
   }
 
@@ -56,8 +49,9 @@ export function createMemoryFileSystem(faults: FaultInjector): MemoryFileSystem 
 
   async function writeFile(path: string, contents: Uint8Array) {
     await faults.interceptWrite('file');
-    if (!childPathsByDirectory.has(getParentPath(path)))
+    if (!childPathsByDirectory.has(getParentDirectory(path))) {
       throw new Error(`Parent directory does not exist: path=${path}`);
+    }
     addFile(path, contents);
   }
 
@@ -95,8 +89,9 @@ export function createMemoryFileSystem(faults: FaultInjector): MemoryFileSystem 
     },
 
     async moveFile(sourcePath, destinationPath) {
-      if (files.has(destinationPath))
+      if (files.has(destinationPath)) {
         throw new Error(`File already exists: destinationPath=${destinationPath}`);
+      }
       await writeFile(destinationPath, readFile(sourcePath));
       removeTree(sourcePath);
     },

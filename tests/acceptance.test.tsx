@@ -6,6 +6,7 @@ import {
   enterText,
   launchApp,
   pressButton,
+  pressButtons,
   pressControl,
   pressTab,
   renderApp,
@@ -38,7 +39,7 @@ it('removes the add controls at 5 photos', async () => {
   await renderApp();
   await openWizardAtStep('photos');
 
-  for (const source of ['Camera', 'Library', 'Library', 'Library', 'Camera']) await pressButton(source);
+  await pressButtons(['Camera', 'Library', 'Library', 'Library', 'Camera']);
 
   expect(screen.getByText('5/5')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Camera|Library/ })).toBeNull();

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { buildPaint, buildPourWithPaints } from '../dev/testing/builders';
+import { buildPaint, buildPhoto, buildPourWithPaints } from '../dev/testing/builders';
 import {
   enterText,
   pressAndroidBack,
   pressButton,
+  pressButtons,
+  pressControl,
   pressTab,
   queryTab,
   renderApp,
+  restartApp,
 } from '../dev/testing/renderApp';
 import { openWizardAtStep } from '../dev/testing/wizardSteps';
 
@@ -14,7 +17,13 @@ const PAINTS = [buildPaint({ colorName: 'Gold' }), buildPaint({ colorName: 'Copp
 
 const queryHeading = name => screen.queryByRole('heading', { name });
 
-beforeEach(() => renderApp({ pours: [buildPourWithPaints(PAINTS, { title: 'Reef' })] }));
+let services;
+
+beforeEach(async () => {
+  services = await renderApp({
+    pours: [buildPourWithPaints(PAINTS, { title: 'Reef', photos: [buildPhoto()] })],
+  });
+});
 
 describe('in the wizard', () => {
   it('returns one step at a time', async () => {
@@ -26,7 +35,7 @@ describe('in the wizard', () => {
     }
   });
 
-  it('closes an untouched draft from step 1', async () => {
+  it('closes an unchanged draft from step 1', async () => {
     await openWizardAtStep('photos');
 
     await pressAndroidBack();
@@ -63,7 +72,7 @@ it.each([
   ['Copper', [/^Reef/, 'Edit recipe', /^Copper/]],
   ['Link mix', [/^Reef/, 'Edit recipe', 'Link mix']],
 ])('closes the modal titled %j', async (title, buttonNames) => {
-  for (const name of buttonNames) await pressButton(name);
+  await pressButtons(buttonNames);
   expect(queryHeading(title)).toBeOnTheScreen();
 
   await pressAndroidBack();
@@ -82,11 +91,31 @@ it('asks before discarding an edited sale', async () => {
 });
 
 it('returns one cup in the mixing guide', async () => {
-  for (const name of [/^Reef/, 'Pour again', 'Start mixing', 'Next cup']) await pressButton(name);
+  await pressButtons([/^Reef/, 'Pour again', 'Start mixing', 'Next cup']);
 
   await pressAndroidBack();
 
   expect(screen.getByText(/^Cup 1 of 2/)).toBeOnTheScreen();
+});
+
+it('does not dismiss the recovery dialog of the mixing guide', async () => {
+  await pressButtons([/^Reef/, 'Pour again', 'Start mixing']);
+  await pressControl('checkbox', /^Gold/);
+  await restartApp(services);
+
+  await pressAndroidBack();
+
+  expect(queryHeading('Continue mixing?')).toBeOnTheScreen();
+});
+
+it('closes the full-screen photo', async () => {
+  await pressButtons([/^Reef/, 'Photo 1 of 1']);
+  const photo = screen.getByRole('img', { name: 'Photo 1 of 1' });
+
+  await pressAndroidBack();
+
+  expect(photo).not.toBeOnTheScreen();
+  expect(queryHeading('Reef')).toBeOnTheScreen();
 });
 
 it('returns to the gallery from another tab', async () => {

@@ -5,23 +5,20 @@ import { seedPhotoFiles } from '../dev/seedServices';
 import { buildPhoto, buildPour } from '../dev/testing/builders';
 import { createTestServices } from '../dev/testing/createTestServices';
 import { launchApp, pressButton, queryTab } from '../dev/testing/renderApp';
+import { listStoredFileNames } from '../dev/testing/storedData';
 
+const CORRUPT_DATABASE_BYTES = new Uint8Array(4096).fill(7);
 const PHOTO_BYTES = new Uint8Array([1]);
-
-async function listStoredFileNames(services) {
-  const photoFiles = await services.photoStorage.listPhotoFiles();
-  return [...new Set(photoFiles.map(file => file.fileName))];
-}
 
 describe('opening the database', () => {
   it('renders the error screen for a corrupt database file', async () => {
-    await launchApp(createMemoryServices(await initSqlJs(), new Uint8Array(4096).fill(7)));
+    await launchApp(createMemoryServices(await initSqlJs(), CORRUPT_DATABASE_BYTES));
 
     expect(screen.getByText('We couldn’t open your logbook')).toBeOnTheScreen();
   });
 
   it('does not write to a corrupt database file', async () => {
-    const services = createMemoryServices(await initSqlJs(), new Uint8Array(4096).fill(7));
+    const services = createMemoryServices(await initSqlJs(), CORRUPT_DATABASE_BYTES);
     const executeTransaction = jest.spyOn(services.database, 'executeTransaction');
 
     await launchApp(services);

@@ -1,15 +1,51 @@
 // Lists that the generator samples with a skew have their most frequent items first.
 
-export const TITLE_ADJECTIVES =
-  'Blue Amber Quiet Molten Winter Velvet Coastal Midnight Wild Pale Electric Misty'.split(' ');
+export const TITLE_ADJECTIVES = [
+  'Blue',
+  'Amber',
+  'Quiet',
+  'Molten',
+  'Winter',
+  'Velvet',
+  'Coastal',
+  'Midnight',
+  'Wild',
+  'Pale',
+  'Electric',
+  'Misty',
+];
 
-export const TITLE_NOUNS =
-  'Bloom Tide Canyon Lagoon Ember Orchid Geode Storm Meadow Nebula Drift Marble'.split(' ');
+export const TITLE_NOUNS = [
+  'Bloom',
+  'Tide',
+  'Canyon',
+  'Lagoon',
+  'Ember',
+  'Orchid',
+  'Geode',
+  'Storm',
+  'Meadow',
+  'Nebula',
+  'Drift',
+  'Marble',
+];
 
-export const TAG_NAMES =
-  'ocean cells metallic floral gift commission stone warm pastel galaxy coasters experiment resin workshop'.split(
-    ' ',
-  );
+export const TAG_NAMES = [
+  'ocean',
+  'cells',
+  'metallic',
+  'floral',
+  'gift',
+  'commission',
+  'stone',
+  'warm',
+  'pastel',
+  'galaxy',
+  'coasters',
+  'experiment',
+  'resin',
+  'workshop',
+];
 
 export const NOTE_SENTENCES = [
   'The cells opened up after a minute.',

@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions, Platform, TextInput } from 'react-native';
+import { AppState, DeviceEventEmitter, Dimensions, Platform, TextInput } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { App } from '../../src/App';
 import { TAB_ROLE } from '../../src/components/accessibility';
 import type { Logbook } from '../../src/models/logbook';
@@ -31,8 +32,9 @@ export async function advanceTime(durationMs: number): Promise<void> {
 
 /** Completes pending queries and animations. */
 export async function flushUpdates(): Promise<void> {
-  for (let cycleIndex = 0; cycleIndex < UPDATE_CYCLE_COUNT; cycleIndex += 1)
+  for (let cycleIndex = 0; cycleIndex < UPDATE_CYCLE_COUNT; cycleIndex += 1) {
     await advanceTime(UPDATE_CYCLE_MS);
+  }
 }
 
 export async function resizeWindow(size: { width: number; height: number }): Promise<void> {
@@ -61,6 +63,11 @@ export async function restartApp(services: MemoryServices): Promise<void> {
   await launchApp(services);
 }
 
+export async function enterForeground(): Promise<void> {
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await flushUpdates();
+}
+
 /** Presses the last match, which is the one in the topmost sheet or dialog. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
   await userEvent.press(screen.getAllByRole(role, { name }).at(-1));
@@ -69,6 +76,10 @@ export async function pressControl(role: string, name: string | RegExp): Promise
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
+}
+
+export async function pressButtons(names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressButton(name);
 }
 
 export function queryTab(name: string | RegExp) {
@@ -92,6 +103,14 @@ export async function selectDate(fieldLabel: string, date: string): Promise<void
   await pressButton(new RegExp(`^${fieldLabel}(,|$)`));
   fireEvent.changeText(screen.getByTestId('date-picker'), date);
   if (Platform.OS === 'ios') await pressButton('Use this date');
+}
+
+export async function performAccessibilityAction(
+  element: ReactTestInstance,
+  actionName: string,
+): Promise<void> {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  await flushUpdates();
 }
 
 export async function swipeDown(gestureTestId: string): Promise<void> {

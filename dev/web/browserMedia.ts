@@ -5,7 +5,8 @@ import type { DocumentPicker } from '../../src/services/documentPicker';
 import type { ImageEncoder } from '../../src/services/imageEncoder';
 import type { PhotoPicker, PhotoPickerResult } from '../../src/services/photoPicker';
 import type { Sharing } from '../../src/services/sharing';
-import { getBaseName, type MemoryFileSystem } from '../memoryFileSystem';
+import { getBaseName } from '../../src/utils/fileUris';
+import type { MemoryFileSystem } from '../memoryFileSystem';
 import { downloadFile, fetchBytes, selectFiles } from './browserFiles';
 
 function addTemporaryFile(

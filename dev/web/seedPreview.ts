@@ -36,7 +36,8 @@ async function loadSamplePhotos(services: MemoryServices): Promise<void> {
 export async function seedPreview(services: MemoryServices, isNewDatabase: boolean): Promise<void> {
   if (previewParameters.pourCount === 0) return;
   await services.database.openConnection();
-  if (isNewDatabase)
+  if (isNewDatabase) {
     await seedDatabase(services.database, createLogbook(toDateString(services.clock.getTimestamp())));
+  }
   await loadSamplePhotos(services);
 }

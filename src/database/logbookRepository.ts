@@ -25,6 +25,7 @@ export async function readLogbook(database: SqlDriver): Promise<Logbook> {
 function buildCompletePourStatements(pour: Pour): SqlStatement[] {
   return [
     ...buildPourStatements(pour, pour.updatedAt),
+    // buildPourStatements does not store `pour.createdAt`.
     sql`UPDATE pour SET created_at = ${pour.createdAt}
          WHERE id = ${pour.id} AND created_at <> ${pour.createdAt}`,
     ...buildSaleStatements(pour.id, pour.sale),

@@ -132,7 +132,7 @@ describe('mergePaints', () => {
 
   it('does not store editedSource when the merge fails', async () => {
     const merge = { sourceId: teal.id, targetId: 'unknown', editedSource: { ...teal, swatchHex: '#008080' } };
-    await expect(mergePaints(database, merge, 1)).rejects.toThrow();
+    await expect(mergePaints(database, merge, 1)).rejects.toThrow('constraint failed');
     expect(await getPaint(database, teal.id)).toMatchObject(teal);
   });
 
@@ -145,11 +145,11 @@ describe('mergePaints', () => {
   });
 
   it.each([
-    ['itself', { sourceId: unusedGold.id, targetId: unusedGold.id }],
-    ['an unknown paint', { sourceId: white.id, targetId: 'unknown' }],
-  ])('rejects merging a paint into %s, and changes nothing', async (_description, merge) => {
+    ['itself', { sourceId: unusedGold.id, targetId: unusedGold.id }, 'sourceId to differ'],
+    ['an unknown paint', { sourceId: white.id, targetId: 'unknown' }, 'constraint failed'],
+  ])('rejects merging a paint into %s, and changes nothing', async (_description, merge, expectedMessage) => {
     const initialLogbook = await readLogbook(database);
-    await expect(mergePaints(database, merge, 1)).rejects.toThrow();
+    await expect(mergePaints(database, merge, 1)).rejects.toThrow(expectedMessage);
     expect(await readLogbook(database)).toEqual(initialLogbook);
   });
 });

@@ -17,6 +17,7 @@ import {
   deletePourRows,
   getLatestSurface,
   getPour,
+  listAttemptPours,
   ratePour,
   writePour,
 } from './pourRepository';
@@ -103,6 +104,15 @@ describe('getPour', () => {
     const database = await createTestDatabase({ pours: [pour] });
     const [detail] = await Promise.all([getPour(database, pour.id), deletePourRows(database, pour.id)]);
     expect(detail).toMatchObject(pour);
+  });
+});
+
+describe('listAttemptPours', () => {
+  it('returns the complete pours of one attempt group', async () => {
+    const original = buildCompletePour();
+    const repeat = buildPour({ attemptGroupId: original.id });
+    const database = await createTestDatabase({ pours: [original, buildPour(), repeat] });
+    expect(await listAttemptPours(database, original.id)).toEqual([original, repeat]);
   });
 });
 

@@ -22,7 +22,7 @@ describe('listRecentLines', () => {
     expect(await listRecentLines(await createTestDatabase({ pours }), 'medium')).toEqual([glue, floetrol]);
   });
 
-  it('returns the latest line of a label in a mix, in each cup and outside both', async () => {
+  it('returns a mix line, a per-cup line and a standalone line with the same label', async () => {
     const lines = [{ mixId: 'mix' }, { isPerCup: true }, { isPerCup: false }].map(values =>
       buildNonPaintLine(values),
     );

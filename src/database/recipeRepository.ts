@@ -14,8 +14,8 @@ import type { SqlDriver, SqlStatement } from './sqlDriver';
 export const MAX_SAVED_MIX_COUNT = 30;
 
 /**
- * For each distinct label, including the empty label, returns its most recently logged line in a mix, in each
- * cup and outside both. The latest line is first.
+ * Returns the most recently logged line for each combination of normalized label, `isPerCup` and whether the
+ * line is in a mix, latest first. The empty label is included.
  */
 export async function listRecentLines(database: SqlDriver, kind: NonPaintKind): Promise<NonPaintLine[]> {
   // With a single MAX aggregate, SQLite takes the other result columns from the row that has the maximum.

@@ -58,12 +58,15 @@ describe('mergeTags', () => {
   });
 
   it.each([
-    ['itself', sea.id],
-    ['an unknown tag', 'unknown'],
-  ])('rejects merging a tag into %s, and changes no pour', async (_description, targetId) => {
-    await expect(mergeTags(database, { sourceId: sea.id, targetId }, 2)).rejects.toThrow();
-    expect((await readLogbook(database)).pours).toEqual(pours);
-  });
+    ['itself', sea.id, 'sourceId to differ'],
+    ['an unknown tag', 'unknown', 'constraint failed'],
+  ])(
+    'rejects merging a tag into %s, and changes no pour',
+    async (_description, targetId, expectedMessage) => {
+      await expect(mergeTags(database, { sourceId: sea.id, targetId }, 2)).rejects.toThrow(expectedMessage);
+      expect((await readLogbook(database)).pours).toEqual(pours);
+    },
+  );
 });
 
 describe('deleteTag', () => {

@@ -103,12 +103,12 @@ describe('deleteTechnique', () => {
   });
 
   it.each([
-    ['a curated technique', { id: 'bloom', replacementId: 'swipe' }],
-    ['a used technique without a replacement', { id: 'used', replacementId: null }],
-    ['a used technique as its own replacement', { id: 'used', replacementId: 'used' }],
-  ])('rejects %s, and changes nothing', async (_description, deletion) => {
+    ['a curated technique', { id: 'bloom', replacementId: 'swipe' }, 'cannot be deleted'],
+    ['a used technique without a replacement', { id: 'used', replacementId: null }, 'NOT NULL'],
+    ['a used technique as its own replacement', { id: 'used', replacementId: 'used' }, 'FOREIGN KEY'],
+  ])('rejects %s, and changes nothing', async (_description, deletion, expectedMessage) => {
     const initialLogbook = await readLogbook(database);
-    await expect(deleteTechnique(database, deletion, 1)).rejects.toThrow();
+    await expect(deleteTechnique(database, deletion, 1)).rejects.toThrow(expectedMessage);
     expect(await readLogbook(database)).toEqual(initialLogbook);
   });
 });

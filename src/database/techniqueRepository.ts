@@ -49,7 +49,7 @@ export async function listTechniques(database: SqlDriver): Promise<TechniqueSumm
           FROM technique
          ORDER BY name_key`,
   );
-  return rows.map(row => ({ ...row, ...toTechnique(row) }));
+  return rows.map(row => ({ ...row, isCurated: row.isCurated === 1 }));
 }
 
 /** Returns the new custom technique, or the existing technique with the same normalized name. */

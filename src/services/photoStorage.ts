@@ -29,7 +29,7 @@ export interface PhotoStorage {
  * Photos are sharded by the first character of `fileName`. The Android ZIP writer reports progress, checks
  * for cancellation and rewrites its index once per top-level entry, so a backup needs a few such entries.
  */
-export function getShardName(fileName: string): string {
+function getShardName(fileName: string): string {
   return fileName.charAt(0);
 }
 

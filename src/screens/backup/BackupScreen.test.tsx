@@ -1,20 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import {
-  BACKUP_SETTINGS,
-  createArchiveOf,
-  readDeviceState,
-  stubSelectedFile,
-} from '../../../dev/testing/backupHelpers';
+import { BACKUP_SETTINGS, createArchiveOf, stubSelectedFile } from '../../../dev/testing/backupHelpers';
 import { buildPhoto, buildPour } from '../../../dev/testing/builders';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import {
   flushUpdates,
   launchApp,
   pressButton,
+  pressButtons,
   pressControl,
   pressTab,
   renderApp,
 } from '../../../dev/testing/renderApp';
+import { setBillingMode } from '../../../dev/testing/setBillingMode';
+import { listStoredPours } from '../../../dev/testing/storedData';
 
 const LOCAL_POURS = [buildPour({ title: 'First' }), buildPour({ title: 'Second' })];
 const EDITED_POURS = LOCAL_POURS.map(pour => ({ ...pour, rating: 1 }));
@@ -41,7 +39,7 @@ describe('backup', () => {
   it('records a backup that the system confirms as saved', async () => {
     await openBackupScreen();
 
-    for (const name of ['Create backup', 'Save backup', 'Done']) await pressButton(name);
+    await pressButtons(['Create backup', 'Save backup', 'Done']);
 
     expect(screen.getByText('Last created Jan 9, 2027')).toBeOnTheScreen();
   });
@@ -50,15 +48,15 @@ describe('backup', () => {
     const services = await openBackupScreen();
     services.documentPicker.saveFile = async () => 'canceled';
 
-    for (const name of ['Create backup', 'Save backup', 'Back']) await pressButton(name);
+    await pressButtons(['Create backup', 'Save backup', 'Back']);
 
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 
-  it('does not record a shared backup whose arrival is unconfirmed', async () => {
+  it('does not record a shared backup without confirmation', async () => {
     await openBackupScreen();
 
-    for (const name of ['Create backup', 'Share', 'Back', 'Leave']) await pressButton(name);
+    await pressButtons(['Create backup', 'Share', 'Back', 'Leave']);
 
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   });
@@ -79,13 +77,11 @@ describe('backup', () => {
   it('offers a lapsed subscriber both exports and no restore', async () => {
     const services = await createTestServices({ pours: LOCAL_POURS });
     await services.keyValueStorage.removeItem('entitlement');
-    services.billing.getEntitlement = async () => ({ active: false, checkedAt: 0, planId: null });
+    setBillingMode(services, 'succeed');
     const saveFile = jest.spyOn(services.documentPicker, 'saveFile');
     await launchApp(services);
 
-    for (const name of [/Back up or export/, /^Sales/, 'Save file', 'Create backup', 'Save backup', 'Done']) {
-      await pressButton(name);
-    }
+    await pressButtons([/Back up or export/, /^Sales/, 'Save file', 'Create backup', 'Save backup', 'Done']);
 
     expect(saveFile.mock.calls.map(([, mimeType]) => mimeType)).toEqual(['text/csv', 'application/zip']);
     expect(screen.queryByText('Restore from a backup')).toBeNull();
@@ -150,14 +146,14 @@ describe('restore', () => {
     await pressControl('radio', 'Keep mine');
     await pressButton('Restore and replace 1');
 
-    expect((await readDeviceState(services)).pours.map(pour => pour.rating)).toEqual([1, 4]);
+    expect((await listStoredPours(services)).map(pour => pour.rating)).toEqual([1, 4]);
   });
 
   it('leaves a stopped restore only after it has rolled back', async () => {
     const services = await renderApp();
     await selectBackup(services, [buildPour({ photos: [buildPhoto()] })]);
     const resumeWrites = services.faults.suspendWrites('file');
-    for (const name of ['Restore', 'Back', 'Stop']) await pressButton(name);
+    await pressButtons(['Restore', 'Back', 'Stop']);
     expect(screen.getByText('Restoring your pours')).toBeOnTheScreen();
 
     resumeWrites();

@@ -7,7 +7,7 @@ import {
   buildSale,
   buildTechnique,
 } from '../../../dev/testing/builders';
-import { enterText, pressButton, pressTab, renderApp } from '../../../dev/testing/renderApp';
+import { enterText, pressButton, pressButtons, pressTab, renderApp } from '../../../dev/testing/renderApp';
 import { createRange } from '../../utils/arrays';
 import { ChartBars } from './ChartBars';
 
@@ -17,24 +17,17 @@ const POURS = [
   buildPour({ title: 'Agate', rating: 4, pourDate: '2026-11-01' }),
 ];
 
-function openInsights() {
-  return pressTab('Insights');
-}
-
 async function renderInsights(records) {
   await renderApp(records);
-  await openInsights();
+  await pressTab('Insights');
 }
 
 it('locks again when a deletion leaves two pours', async () => {
   await renderInsights({ pours: POURS });
   await pressTab('Gallery');
-  await pressButton(/^Reef/);
-  await pressButton('More');
-  await pressButton(/^Delete/);
-  await pressButton(/^Delete/);
+  await pressButtons([/^Reef/, 'More', 'Delete', 'Delete']);
 
-  await openInsights();
+  await pressTab('Insights');
 
   expect(screen.getByText('Log 1 more pour to unlock')).toBeOnTheScreen();
 });
@@ -43,7 +36,7 @@ it('ignores the gallery query', async () => {
   await renderApp({ pours: POURS });
   await enterText('Search pours', 'reef');
 
-  await openInsights();
+  await pressTab('Insights');
 
   expect(screen.getByLabelText('Total pours: 3')).toBeOnTheScreen();
 });
@@ -81,7 +74,7 @@ it('states the number of techniques when the chart omits some', async () => {
 it('replaces the gallery search with the pressed technique', async () => {
   await renderApp({ pours: POURS });
   await enterText('Search pours', 'reef');
-  await openInsights();
+  await pressTab('Insights');
 
   await pressButton('Dutch pour, 3.5 stars from 2 pours');
 
@@ -121,7 +114,7 @@ it('displays one sales total for each currency', async () => {
 it('loads the insights when a failed read is retried', async () => {
   const { faults } = await renderApp({ pours: POURS });
   faults.rejectReads();
-  await openInsights();
+  await pressTab('Insights');
   faults.clearFaults();
 
   await pressButton('Retry');

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPaint, buildPourWithPaints } from '../../../dev/testing/builders';
 import {
   enterText,
-  flushUpdates,
+  performAccessibilityAction,
   PHONE_SIZE,
   pressButton,
   pressControl,
@@ -133,10 +133,7 @@ describe('paint editing', () => {
     await pressButton('Edit');
     await pressButton('Pick color');
 
-    fireEvent(screen.getByLabelText('Hue'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
-    await flushUpdates();
+    await performAccessibilityAction(screen.getByLabelText('Hue'), 'increment');
 
     expect(screen.getByDisplayValue('#00FBFF')).toBeOnTheScreen();
   });

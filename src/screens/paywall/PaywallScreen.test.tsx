@@ -1,10 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import { createFakeBilling } from '../../../dev/fakeBilling';
 import { buildPour } from '../../../dev/testing/builders';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import {
   advanceTime,
+  enterForeground,
   flushUpdates,
   launchApp,
   pressButton,
@@ -13,15 +12,11 @@ import {
   renderApp,
   restartApp,
 } from '../../../dev/testing/renderApp';
+import { setBillingMode } from '../../../dev/testing/setBillingMode';
 
 const DAY_MS = 86_400_000;
 
-const queryGalleryTab = () => queryTab('Gallery');
 const queryPaywall = () => screen.queryByText('Make your best pour again');
-
-function setBillingMode(services, mode, activePlanId = null) {
-  Object.assign(services.billing, createFakeBilling({ clock: services.clock, mode, activePlanId }));
-}
 
 function advanceClock(services, dayCount) {
   const timestamp = services.clock.getTimestamp() + dayCount * DAY_MS;
@@ -35,11 +30,6 @@ async function launchWithoutSubscription(mode, billingOverrides = {}) {
   Object.assign(services.billing, billingOverrides);
   await launchApp(services);
   return services;
-}
-
-async function enterForeground() {
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-  await flushUpdates();
 }
 
 describe('purchase', () => {
@@ -58,7 +48,7 @@ describe('purchase', () => {
 
     await pressButton('Subscribe');
 
-    expect(queryGalleryTab()).toBeSelected();
+    expect(queryTab('Gallery')).toBeSelected();
   });
 
   it('disables Subscribe during the purchase', async () => {
@@ -104,7 +94,7 @@ describe('purchase', () => {
     );
     await flushUpdates();
 
-    expect(queryGalleryTab()).toBeSelected();
+    expect(queryTab('Gallery')).toBeSelected();
   });
 
   it('ignores an inactive result from a check that started before the purchase', async () => {
@@ -115,7 +105,7 @@ describe('purchase', () => {
     await pressButton('Subscribe');
     await advanceTime(5000);
 
-    expect(queryGalleryTab()).toBeSelected();
+    expect(queryTab('Gallery')).toBeSelected();
   });
 });
 
@@ -126,7 +116,7 @@ describe('restore', () => {
 
     await pressButton('Restore purchases');
 
-    expect(queryGalleryTab()).toBeSelected();
+    expect(queryTab('Gallery')).toBeSelected();
   });
 
   it('reports that there is nothing to restore', async () => {
@@ -156,16 +146,16 @@ describe('cached entitlement', () => {
     return services;
   }
 
-  it('opens the gallery before the store answers', async () => {
+  it('opens the gallery before the store responds', async () => {
     await launchAfterDays(1, 'slow', null);
 
-    expect(queryGalleryTab()).toBeSelected();
+    expect(queryTab('Gallery')).toBeSelected();
   });
 
   it('opens the gallery offline on day 7', async () => {
     await launchAfterDays(7, 'unreachable', 'yearly');
 
-    expect(queryGalleryTab()).toBeSelected();
+    expect(queryTab('Gallery')).toBeSelected();
   });
 
   it('expires on day 8 although a check failed on day 6', async () => {

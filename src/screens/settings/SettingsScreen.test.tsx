@@ -12,6 +12,8 @@ import {
   restartApp,
 } from '../../../dev/testing/renderApp';
 
+const GERMAN_LOCALE = { languageTag: 'de-DE', decimalSeparator: ',', lengthUnit: 'cm', currencyCode: 'EUR' };
+
 async function openSettings(serviceOverrides = {}) {
   const services = { ...(await createTestServices()), ...serviceOverrides };
   await launchApp(services);
@@ -26,18 +28,14 @@ async function selectCurrency(currencyCode) {
 }
 
 describe('defaults', () => {
-  it('takes the first currency from the device locale', async () => {
-    await openSettings({
-      locale: { languageTag: 'de-DE', decimalSeparator: ',', lengthUnit: 'cm', currencyCode: 'EUR' },
-    });
+  it('takes the initial currency from the device locale', async () => {
+    await openSettings({ locale: GERMAN_LOCALE });
 
     expect(screen.getByRole('button', { name: 'Currency, EUR' })).toBeOnTheScreen();
   });
 
-  it('takes the first unit from the device locale', async () => {
-    await openSettings({
-      locale: { languageTag: 'de-DE', decimalSeparator: ',', lengthUnit: 'cm', currencyCode: 'EUR' },
-    });
+  it('takes the initial unit from the device locale', async () => {
+    await openSettings({ locale: GERMAN_LOCALE });
 
     expect(screen.getByRole('radio', { name: 'cm' })).toBeChecked();
   });

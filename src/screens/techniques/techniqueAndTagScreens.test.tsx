@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createCuratedTechniques } from '../../../dev/sampleData/sampleTechniques';
 import { buildPour, buildTag, buildTechnique } from '../../../dev/testing/builders';
 import {
   enterText,
   flushUpdates,
+  performAccessibilityAction,
   pressButton,
   pressControl,
   pressTab,
@@ -82,8 +83,7 @@ describe('Go-To techniques', () => {
   it('reorders with the Move up accessibility action', async () => {
     const { database } = await openGoToList(['bloom', 'swipe']);
 
-    fireEvent(screen.getByText('Swipe'), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
-    await flushUpdates();
+    await performAccessibilityAction(screen.getByText('Swipe'), 'moveUp');
 
     expect(await readGoToIds(database)).toEqual(['swipe', 'bloom']);
   });

@@ -1,16 +1,16 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { buildPour } from '../../../dev/testing/builders';
-import { createTestServices } from '../../../dev/testing/createTestServices';
 import { buildDraftSession } from '../../../dev/testing/draftBuilders';
 import {
+  enterForeground,
   enterText,
   flushUpdates,
-  launchApp,
   pressButton,
   queryTab,
   renderApp,
   restartApp,
 } from '../../../dev/testing/renderApp';
+import { setBillingMode } from '../../../dev/testing/setBillingMode';
 import { listStoredFileNames, listStoredPours } from '../../../dev/testing/storedData';
 import { openWizardAtStep, resumeWizard, swipeWizardDown } from '../../../dev/testing/wizardSteps';
 
@@ -130,7 +130,7 @@ describe('discard guard', () => {
     expect(queryDiscardDialog()).toBeOnTheScreen();
   });
 
-  it('discards an untouched draft without asking', async () => {
+  it('discards an unchanged draft without asking', async () => {
     const services = await renderApp();
     await openWizardAtStep('basics');
     await pressButton('Close');
@@ -182,27 +182,19 @@ describe('recovery', () => {
 });
 
 describe('after the subscription has lapsed', () => {
-  async function openDraftWithoutAccess() {
-    const services = await createTestServices();
-    const addListener = jest.spyOn(services.billing, 'addEntitlementListener');
-    await services.keyValueStorage.setItem('draft', JSON.stringify(buildDraftSession({ title: 'Reef' })));
-    await launchApp(services);
-    await pressButton('Continue');
-    const [notifyListener] = addListener.mock.lastCall;
-    await act(async () =>
-      notifyListener({ active: false, planId: null, checkedAt: services.clock.getTimestamp() }),
-    );
-  }
+  beforeEach(async () => {
+    const services = await openChangedDraft();
+    setBillingMode(services, 'succeed', null);
+    await enterForeground();
+  });
 
   it('confirms a save on the paywall', async () => {
-    await openDraftWithoutAccess();
     await pressButton('Save');
     expect(screen.getByText('Your pour is saved.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeOnTheScreen();
   });
 
   it('opens the paywall after Discard', async () => {
-    await openDraftWithoutAccess();
     await pressButton('Close');
     await pressButton('Discard');
     expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeOnTheScreen();

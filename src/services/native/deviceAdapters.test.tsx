@@ -3,7 +3,7 @@ import { render } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { uuid } from 'expo-modules-core';
-import { Platform } from 'react-native';
+import { setPlatform } from '../../../dev/testing/setPlatform';
 import { NativeDatePicker } from './NativeDatePicker';
 import { getDeviceLocale, nativeWakeLock } from './nativeDevice';
 
@@ -33,7 +33,7 @@ describe('NativeDatePicker on iOS', () => {
   const getCalendarProps = () => DateTimePicker.mock.lastCall[0];
 
   beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', 'ios');
+    setPlatform('ios');
   });
 
   it('renders an inline calendar at the local day', () => {
@@ -58,7 +58,7 @@ describe('NativeDatePicker on Android', () => {
   let view;
 
   beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', 'android');
+    setPlatform('android');
     DateTimePickerAndroid.dismiss.mockResolvedValue(true);
     view = render(createPicker());
   });

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import * as iap from 'react-native-iap';
+import { setPlatform } from '../../../dev/testing/setPlatform';
 import { createNativeBilling } from './nativeBilling';
 
 jest.mock('react-native-nitro-modules', () => ({}));
@@ -34,7 +35,6 @@ const emitPurchase = purchase => iap.purchaseUpdatedListener.mock.lastCall[0](pu
 const emitPurchaseError = code => iap.purchaseErrorListener.mock.lastCall[0]({ code });
 const mockPurchase = purchase => iap.requestPurchase.mockImplementation(async () => emitPurchase(purchase));
 const mockPurchaseError = code => iap.requestPurchase.mockImplementation(async () => emitPurchaseError(code));
-const setPlatform = platform => jest.replaceProperty(Platform, 'OS', platform);
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -182,7 +182,7 @@ describe('purchase', () => {
     });
   });
 
-  it('rejects when StoreKit answers with an expired transaction', async () => {
+  it('rejects when StoreKit returns an expired transaction', async () => {
     mockPurchase({ ...PAID_PURCHASE, expirationDateIOS: TIMESTAMP - 1 });
     await expect(billing.purchase('yearly')).rejects.toThrow('entitlement.active=false');
   });

@@ -6,7 +6,7 @@ import { createNativeCrashReporter } from './nativeCrashReporter';
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
 const DSN = 'https://key@sentry.invalid/1';
-const USER_CONTENT = /Tidal Drift|torch|Dana|reef\.jpg/;
+const USER_CONTENT = /Tidal Drift|torch|Doe|reef\.jpg/;
 const SAVE_FRAME = { function: 'savePour', filename: 'app:///main.jsbundle', lineno: 1, colno: 4200 };
 
 function getSentryOptions() {
@@ -54,7 +54,7 @@ describe('configuration', () => {
 describe('a failed save', () => {
   it.each([
     ['SQLite', new Error('[op-sqlite] sqlite query error: near "Tidal Drift": syntax error')],
-    ['zod', z.strictObject({}).safeParse({ 'Sold to Dana': 1, 'Needs more torch': 1 }).error],
+    ['zod', z.strictObject({}).safeParse({ 'Sold to Doe': 1, 'Needs more torch': 1 }).error],
     ['file system', new Error("ENOENT: no such file or directory, open '/photos/reef.jpg'")],
   ])('sends no title, note, buyer or file name from a %s error', (_source, error) => {
     expect(error.message).toMatch(USER_CONTENT);
@@ -66,16 +66,16 @@ describe('a failed save', () => {
       message: 'Tidal Drift',
       extra: { __serialized__: { notes: 'Needs more torch' } },
       breadcrumbs: [{ message: 'reef.jpg' }],
-      user: { username: 'Dana' },
+      user: { username: 'Doe' },
       tags: { title: 'Tidal Drift' },
-      contexts: { device: { name: "Dana's phone" }, state: { title: 'Tidal Drift' } },
+      contexts: { device: { name: "Doe's phone" }, state: { title: 'Tidal Drift' } },
     });
     expect(JSON.stringify(event)).not.toMatch(USER_CONTENT);
   });
 
   it.each([
     ['More torch, 1/2 cup', { function: 'More torch, 1', filename: '/2 cup' }],
-    ['at Dana (studio:10:30)', { function: 'Dana', filename: 'studio', lineno: 10, colno: 30 }],
+    ['at Doe (studio:10:30)', { function: 'Doe', filename: 'studio', lineno: 10, colno: 30 }],
   ])('omits the stack frame parsed from the message line %j', (line, messageFrame) => {
     const event = getSentEvent(new Error(`Write failed\n${line}`), { frames: [SAVE_FRAME, messageFrame] });
     expect(event.exception.values[0].stacktrace.frames).toEqual([SAVE_FRAME]);

@@ -1,9 +1,9 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request as requestPermission } from 'react-native-permissions';
+import { setPlatform } from '../../../dev/testing/setPlatform';
 import { nativeImageEncoder } from './nativeImageEncoder';
 import { nativePhotoPicker } from './nativePhotoPicker';
 
@@ -20,7 +20,6 @@ jest.mock('react-native-permissions', () => ({
 }));
 
 const SOURCE_URI = 'file:///tmp/source.jpg';
-const setPlatform = platform => jest.replaceProperty(Platform, 'OS', platform);
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -35,10 +34,10 @@ describe('nativePhotoPicker', () => {
   });
 
   it.each([
-    ['a capture after startedAt', { size: 9, mtime: new Date(2000) }, 'file:///cache/a.jpg'],
-    ['an earlier capture', { size: 9, mtime: new Date(500) }, null],
-    ['an empty file', { size: 0, mtime: new Date(2000) }, null],
-  ])('evaluates %s as an interrupted capture', async (_description, file, expectedUri) => {
+    ['returns a capture after startedAt', { size: 9, mtime: new Date(2000) }, 'file:///cache/a.jpg'],
+    ['ignores an earlier capture', { size: 9, mtime: new Date(500) }, null],
+    ['ignores an empty file', { size: 0, mtime: new Date(2000) }, null],
+  ])('findInterruptedCapture %s', async (_description, file, expectedUri) => {
     RNFS.readDir.mockResolvedValue([
       { name: 'rn_image_picker_lib_temp_a.jpg', path: '/cache/a.jpg', ...file },
     ]);

@@ -41,7 +41,7 @@ export function createStoreConnection(onPurchaseUpdate: (purchase: Purchase) => 
 
   async function openConnection(): Promise<void> {
     if (!hasListeners) {
-      // StoreKit can answer a request with an earlier transaction, which deduplication would discard.
+      // StoreKit can respond to a request with an earlier transaction, which deduplication would discard.
       purchaseUpdatedListener(handlePurchaseUpdate, { dedupeTransactionIOS: false });
       purchaseErrorListener(error => activeRequest?.reject(error));
       hasListeners = true;

@@ -1,15 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildNonPaintLine, buildPaint, buildPaintLine, buildPour } from '../../../../dev/testing/builders';
+import { buildDraftSession } from '../../../../dev/testing/draftBuilders';
 import {
   enterText,
-  flushUpdates,
+  performAccessibilityAction,
   pressButton,
+  pressButtons,
   pressControl,
-  renderApp,
 } from '../../../../dev/testing/renderApp';
 import { setFontScale } from '../../../../dev/testing/setFontScale';
+import { resumeWizard } from '../../../../dev/testing/wizardSteps';
 import * as recipeLineRowModule from '../../../components/recipe/RecipeLineRow';
 import { listPaints } from '../../../database/paintRepository';
+import { getPaintLines } from '../../../models/recipe';
 import { createRange } from '../../../utils/arrays';
 
 function buildColorLine(colorName, mixId = null) {
@@ -26,11 +29,9 @@ const RECIPE = {
   mixes: [{ id: 'sea', name: 'Deep sea' }],
 };
 
-async function openRecipe(recipe = RECIPE, otherPours = []) {
-  const services = await renderApp({ pours: [buildPour({ title: 'Reef', recipe }), ...otherPours] });
-  await pressButton(/^Reef/);
-  await pressButton('Edit recipe');
-  return services;
+function openRecipe(recipe = RECIPE, pours = []) {
+  const paints = getPaintLines(recipe.lines).map(line => line.paint);
+  return resumeWizard(buildDraftSession({ recipe }, { step: 'recipe' }), { paints, pours });
 }
 
 async function openNewPaint(searchText, brand) {
@@ -61,7 +62,7 @@ describe('paint picker', () => {
     expect(await listPaints(database, query)).toMatchObject([{ brand: 'Arteza', usageCount: 1 }]);
   });
 
-  it('refuses a new paint that the recipe contains', async () => {
+  it('rejects a new paint that the recipe contains', async () => {
     await openRecipe();
     await openNewPaint('white', 'GOLDEN');
     await pressButton('Add to recipe');
@@ -97,7 +98,7 @@ describe('line editor', () => {
     expect(screen.getAllByText('2.5 oz')).toHaveLength(3);
   });
 
-  it('dissolves a mix when one of its two lines is removed', async () => {
+  it('removes a mix when one of its two lines is removed', async () => {
     await openRecipe();
     await pressButton(/^Gray/);
     await pressButton('Remove from recipe');
@@ -147,7 +148,7 @@ describe('house medium of an earlier pour', () => {
     ['an earlier mix', ['Earlier mix', /^Petal/]],
   ])('is added with %s that names it', async (_description, buttonNames) => {
     await openRecipe({ lines: [buildColorLine('White')], mixes: [] }, [earlierPour]);
-    for (const name of buttonNames) await pressButton(name);
+    await pressButtons(buttonNames);
     expect(getRowNames().slice(1, 4)).toEqual(['Bloom base', 'House paint', 'Varnish']);
   });
 
@@ -189,8 +190,7 @@ describe('reordering', () => {
   it('moves a line with a screen reader action', async () => {
     await openRecipe();
     const row = screen.getByRole('button', { name: /^Floetrol/ });
-    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
-    await flushUpdates();
+    await performAccessibilityAction(row, 'moveUp');
     expect(getRowNames()).toEqual(['Deep sea', 'Blue', 'Gray', 'Floetrol', 'White']);
   });
 });
