@@ -1,7 +1,7 @@
 module.exports = {
   presets: ['babel-preset-expo'],
   env: {
-    // Rewrites Paper imports so that release bundles contain only the components in use.
+    // Rewrites imports of Paper's index to imports of its modules.
     production: { plugins: ['react-native-paper/babel'] },
   },
 };

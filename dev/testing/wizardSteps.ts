@@ -25,7 +25,9 @@ export async function resumeWizard(
   records?: Partial<Logbook>,
 ): Promise<MemoryServices> {
   const services = await createTestServices(records);
-  await services.keyValueStorage.setItem('draft', JSON.stringify(session));
+  // Only a draft that differs from its initial values is recovered.
+  const initialDraft = { ...session.initialDraft, title: 'Initial title' };
+  await services.keyValueStorage.setItem('draft', JSON.stringify({ ...session, initialDraft }));
   await launchApp(services);
   await pressButton('Continue');
   return services;

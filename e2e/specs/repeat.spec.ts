@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { openPour } from '../gallerySteps';
 import { countTaps } from '../gestures';
-import { expectText, openPreview, pressButton, pressControl, test } from '../preview';
+import { expectText, getButton, openPreview, pressButton, pressControl, test } from '../preview';
 import { openMixingGuide } from '../repeatSteps';
 
 /** From the Detail screen of Wildflower, saves a repeat at 16 × 20. */
@@ -57,4 +57,17 @@ test('the mixing guide retains its checkmarks after a reload', async ({ page }) 
 
   await expect(page.getByRole('checkbox', { name: /^Cobalt Teal.*44 g/ })).toBeChecked();
   await expect(page.getByRole('checkbox', { name: /^Floetrol.*88 g/ })).not.toBeChecked();
+});
+
+test('a double tap on Next cup advances one cup', async ({ page }) => {
+  await openMixingGuide(page);
+  await getButton(page, 'Next cup').hover();
+  // With timers disabled, both taps fall within the double-tap interval at any machine speed.
+  await page.evaluate(() => {
+    window.setTimeout = () => 0;
+  });
+
+  await getButton(page, 'Next cup').dblclick();
+
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName(/^Cup 2 of 4/);
 });

@@ -21,7 +21,6 @@ export function ActionBar({ header, stepKey = 0, children }: ActionBarProps) {
   const insets = useSafeAreaInsets();
   const [enabledStepKey, setEnabledStepKey] = useState<string | number>();
 
-  // The second tap of a double tap must not press the button of the next step or screen.
   useEffect(() => {
     const timeout = setTimeout(() => setEnabledStepKey(stepKey), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeout);
@@ -35,17 +34,18 @@ export function ActionBar({ header, stepKey = 0, children }: ActionBarProps) {
         { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: insets.bottom },
       ]}
     >
-      <View style={[styles.content, enabledStepKey !== stepKey && styles.disabled]}>
+      <View style={styles.content}>
         {header}
         <ButtonRow>{children}</ButtonRow>
       </View>
+      {/* Absorbs the second tap of a double tap, which would press the button of the next step or screen. */}
+      {enabledStepKey !== stepKey && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
-  disabled: { pointerEvents: 'none' },
   content: {
     ...centeredColumn,
     gap: spacing.medium,

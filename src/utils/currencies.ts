@@ -1,6 +1,6 @@
 import { data as currencyRecords } from 'currency-codes';
 
-export type Currency = { code: string; name: string; decimalCount: number };
+type Currency = { code: string; name: string; decimalCount: number };
 
 /** Every ISO 4217 currency, ordered by code. */
 export const CURRENCIES: Currency[] = currencyRecords.map(record => ({

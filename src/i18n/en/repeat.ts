@@ -20,7 +20,6 @@ export const repeat = {
   logNow: 'Log it now',
   startMixing: 'Start mixing',
   guide: {
-    titleWithSize: '{{title}} · {{size}}',
     cupPosition: 'Cup {{cupNumber}} of {{cupCount}}',
     houseMediumPosition: 'Mix this first',
     extrasPosition: 'Before you pour',

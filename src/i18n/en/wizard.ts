@@ -30,6 +30,8 @@ export const wizard = {
   recovery: {
     title: 'Continue your pour?',
     message: 'The app closed before “{{title}}” was saved. You can pick up where you left off.',
+    editMessage:
+      'The app closed before your changes to “{{title}}” were saved. Discarding them keeps the pour as it was.',
     untitledMessage: 'The app closed before your pour was saved. You can pick up where you left off.',
     continue: 'Continue',
   },

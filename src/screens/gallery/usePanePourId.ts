@@ -18,5 +18,6 @@ export function usePanePourId(query: GalleryQuery, selectedPourId: string | null
   const isOutdated = defaultPour?.query !== query || (isDefaultPourDeleted && defaultPour.id !== firstPourId);
   if (firstPourId !== undefined && isOutdated) setDefaultPour({ id: firstPourId, query });
 
-  return isSplitView ? (selectedPourId ?? defaultPour?.id ?? null) : null;
+  const defaultPourId = defaultPour && !isDefaultPourDeleted ? defaultPour.id : null;
+  return isSplitView ? (selectedPourId ?? defaultPourId) : null;
 }

@@ -12,8 +12,9 @@ import { lightTheme } from '../../theme/theme';
 import { CardRecipe } from './CardRecipe';
 import { CardText } from './CardText';
 
-const MIN_ASPECT_RATIO = 1 / 2;
-const MAX_ASPECT_RATIO = 2;
+const MIN_ASPECT_RATIO = 1 / 4;
+const MAX_ASPECT_RATIO = 6;
+const PLACEHOLDER_ASPECT_RATIO = 2;
 
 type ShareCardProps = {
   pour: PourDetail;
@@ -22,9 +23,9 @@ type ShareCardProps = {
   ref: Ref<View>;
 };
 
-/** Retains the proportions of `photo`, so that the painting is not cropped. */
+/** Retains the proportions of `photo`, so that only an extremely long one is cropped. */
 function getAspectRatio(photo: Photo | undefined): number {
-  if (!photo) return MAX_ASPECT_RATIO;
+  if (!photo) return PLACEHOLDER_ASPECT_RATIO;
   return Math.min(Math.max(photo.width / photo.height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
 }
 

@@ -22,10 +22,11 @@ export function DraftRecoveryDialog() {
 
   if (!session) return null;
   const title = session.draft.title.trim();
+  const messageKey = session.mode === 'edit' ? 'wizard.recovery.editMessage' : 'wizard.recovery.message';
   return (
     <RecoveryDialog
       title={t('wizard.recovery.title')}
-      message={title ? t('wizard.recovery.message', { title }) : t('wizard.recovery.untitledMessage')}
+      message={title ? t(messageKey, { title }) : t('wizard.recovery.untitledMessage')}
       continueLabel={t('wizard.recovery.continue')}
       onContinue={() => openWizard(session)}
       onDiscard={() => dispatch(discardDraft())}
