@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import type { PourDetail } from '../../models/pour';
 import { useAppNavigation } from '../../navigation/routes';
-import { spacing } from '../../theme/layout';
+import { spacing, useHasLargeText } from '../../theme/layout';
 import { AttemptsSection } from './AttemptsSection';
 import { DetailHeader, HEADER_HEIGHT } from './DetailHeader';
 import { NotesSection } from './NotesSection';
@@ -29,6 +29,7 @@ type DetailContentProps = {
 
 export function DetailContent({ pour, layout, isPane, onAction }: DetailContentProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
@@ -39,6 +40,7 @@ export function DetailContent({ pour, layout, isPane, onAction }: DetailContentP
     <>
       <Button
         variant="neutral"
+        isExpanded={hasLargeText}
         label={t(pour.sale ? 'sale.edit' : 'sale.markSold')}
         onPress={() => onAction('sale')}
       />
