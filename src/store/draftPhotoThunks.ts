@@ -5,6 +5,7 @@ import type { PhotoPickerResult } from '../services/photoPicker';
 import type { Services } from '../services/services';
 import { deleteUnsavedPhotos } from '../workflows/deleteUnsavedPhotos';
 import { importPhotos, type ImportFailure } from '../workflows/importPhotos';
+import { writeRecoveryCopyBeforeCapture } from '../workflows/recoveryCopy';
 import { selectOpenDraftSession, updateDraft } from './draftSlice';
 import type { AppThunk } from './store';
 
@@ -13,16 +14,13 @@ export type PhotoFailure =
   ImportFailure | { code: `${PhotoSource}Denied` | 'cameraUnavailable' | 'unexpected' };
 
 async function launchPicker(
-  { photoPicker, keyValueStorage, clock }: Services,
+  services: Services,
   source: PhotoSource,
   session: DraftSession,
 ): Promise<PhotoPickerResult> {
+  const { photoPicker } = services;
   if (source === 'library') return photoPicker.selectPhotos(MAX_PHOTO_COUNT - session.draft.photos.length);
-  // Android may terminate the app behind the camera, and the persistence middleware does not await its writes.
-  await keyValueStorage.setItem(
-    'draft',
-    JSON.stringify({ ...session, captureStartedAt: clock.getTimestamp() }),
-  );
+  await writeRecoveryCopyBeforeCapture(services, session);
   return photoPicker.capturePhoto();
 }
 

@@ -14,7 +14,7 @@ import { copyRecipe } from '../models/recipeCopy';
 import { createEmptySurface } from '../models/surface';
 import { toDateString } from '../utils/dates';
 import { deleteUnsavedPhotos } from '../workflows/deleteUnsavedPhotos';
-import { readRecoveryCopy } from '../workflows/readRecoveryCopy';
+import { readRecoveryCopy } from '../workflows/recoveryCopy';
 import {
   closeDraft,
   openDraft,

@@ -27,7 +27,7 @@ export function initializeApp(): AppThunk<Promise<void>> {
     await database.openConnection();
     const { isNewDatabase } = await migrateDatabase(database);
 
-    // In both cases, the cleanup could delete photos whose references are only unavailable.
+    // A new database or an unreadable draft supplies no references, so the cleanup could delete photos in use.
     if (isNewDatabase || !isDraftReadable) return;
     const getCurrentDraftFileNames = () => getDraftFileNames(selectDraftSession(getState()));
     setTimeout(() => {

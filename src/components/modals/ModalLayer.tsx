@@ -47,6 +47,7 @@ export function ModalLayer({ controller, label, animation, onRequestClose, child
     >
       {/* An Android modal is a separate window, outside the gesture root of the app. */}
       <GestureHandlerRootView style={styles.root}>
+        {/* On Android, GestureHandlerRootView ignores pointerEvents. */}
         <View
           onAccessibilityEscape={onRequestClose}
           style={[styles.root, !controller.isVisible && styles.closing]}

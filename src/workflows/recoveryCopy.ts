@@ -1,3 +1,4 @@
+import type * as z from 'zod';
 import { draftSessionSchema, type DraftSession } from '../models/draft';
 import { timestampSchema } from '../models/fields';
 import type { Photo } from '../models/photo';
@@ -6,6 +7,17 @@ import type { Services } from '../services/services';
 
 /** Only the copy that is written before the camera opens has `captureStartedAt`. */
 const recoveryCopySchema = draftSessionSchema.extend({ captureStartedAt: timestampSchema.optional() });
+
+type RecoveryCopy = z.infer<typeof recoveryCopySchema>;
+
+/** Android may terminate the app behind the camera, and the persistence middleware does not await its writes. */
+export function writeRecoveryCopyBeforeCapture(
+  { keyValueStorage, clock }: Services,
+  session: DraftSession,
+): Promise<void> {
+  const recoveryCopy: RecoveryCopy = { ...session, captureStartedAt: clock.getTimestamp() };
+  return keyValueStorage.setItem('draft', JSON.stringify(recoveryCopy));
+}
 
 async function importInterruptedCapture(
   { photoPicker, photoStorage, idGenerator }: Services,
